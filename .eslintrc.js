@@ -52,7 +52,12 @@ module.exports = {
       NOTIFEE,
     ),
     forbid(['src/context/**'], layers(...INTERFACE), NOTIFEE),
-    forbid(['src/services/**'], layers(...INTERFACE, 'context'), REACT, NOTIFEE),
+    forbid(
+      ['src/services/**'],
+      layers(...INTERFACE, 'context'),
+      REACT,
+      NOTIFEE,
+    ),
     forbid(['src/services/device/**'], layers(...INTERFACE, 'context'), REACT),
     forbid(
       ['src/types/**', 'src/utils/**', 'src/constants/**'],

@@ -1,0 +1,14 @@
+export const DEFAULT_UNIT = '개';
+
+export interface Measure {
+  /** The small unit of the same dimension. */
+  base: 'g' | 'ml';
+  size: number;
+}
+
+export const MEASURES: ReadonlyMap<string, Measure> = new Map([
+  ['g', {base: 'g', size: 1}],
+  ['kg', {base: 'g', size: 1000}],
+  ['ml', {base: 'ml', size: 1}],
+  ['L', {base: 'ml', size: 1000}],
+]);
