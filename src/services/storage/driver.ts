@@ -12,3 +12,9 @@ export interface SqlDriver {
   persist?(): Promise<void>;
   close(): Promise<void>;
 }
+
+/** Run on every new connection. `secure_delete` zeroes what is deleted. */
+export const CONNECTION_PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA secure_delete = ON',
+];

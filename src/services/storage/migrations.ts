@@ -1,3 +1,4 @@
+import {OpenFailure} from '../../utils/openFailure';
 import type {SqlDriver} from './driver';
 import {inTransaction} from './transaction';
 
@@ -88,13 +89,6 @@ export const MIGRATIONS: readonly Migration[] = [
   ],
 ];
 
-export class NewerFormatError extends Error {
-  constructor(version: number) {
-    super(`The database has format ${version}, from a newer release`);
-    this.name = 'NewerFormatError';
-  }
-}
-
 /** Runs inside the caller's transaction. */
 export async function applyMigrations(
   driver: SqlDriver,
@@ -115,7 +109,7 @@ export async function migrate(
   const [row] = await driver.execute('PRAGMA user_version');
   const version = Number(row?.user_version);
   if (version > migrations.length) {
-    throw new NewerFormatError(version);
+    throw new OpenFailure('newerFormat');
   }
   if (version < migrations.length) {
     await inTransaction(driver, () =>

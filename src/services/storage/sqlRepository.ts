@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import {MAX_ACTIVE_ITEMS, MESSAGE_PAGE_SIZE} from '../../constants/limits';
 import type {StockChange} from '../../types/stock';
 import {Refusal} from '../../utils/refusal';
-import type {SqlDriver} from './driver';
+import {CONNECTION_PRAGMAS, type SqlDriver} from './driver';
 import {applyMigrations, migrate} from './migrations';
 import type {Repository, Snapshot, Write} from './repository';
 import {writeRevisions} from './table';
@@ -17,12 +17,6 @@ import {
   USAGE_EVENTS,
 } from './tables';
 import {inTransaction} from './transaction';
-
-/** Run on every new connection. `secure_delete` zeroes what is deleted. */
-export const CONNECTION_PRAGMAS = [
-  'PRAGMA foreign_keys = ON',
-  'PRAGMA secure_delete = ON',
-];
 
 const NEWEST_PAGE = `ORDER BY seq DESC LIMIT ${MESSAGE_PAGE_SIZE}`;
 const ONLY_ROW = 1;
