@@ -16,3 +16,5 @@ export const URGENT_DAYS = 7;
 
 export const MAX_LEAD_DAYS = 7;
 export const REMINDER_WINDOW_DAYS = 60;
+export const LIVE_STATUS_DAYS = 3;
+export const LIVE_STATUS_ITEMS = 3;

@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import {Linking} from 'react-native';
+import {mailtoUrl} from '../../utils/mailto';
+import type {Device} from './device';
+
+/** The parts that are the same code on both phones and in the browser. */
+export function commonParts(): Pick<
+  Device,
+  'language' | 'flagStorage' | 'openMail' | 'copyText'
+> {
+  const {locale} = Intl.DateTimeFormat().resolvedOptions();
+  return {
+    language: /^ko\b/.test(locale) ? 'ko' : 'en',
+    flagStorage: AsyncStorage,
+    openMail: draft => Linking.openURL(mailtoUrl(draft)),
+    copyText: text => Clipboard.setString(text),
+  };
+}
