@@ -1,0 +1,36 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+} from 'react';
+import {StyleSheet, useColorScheme} from 'react-native';
+import {type Palette, PALETTES, type Scheme} from '../constants/palette';
+
+const LookContext = createContext<Scheme>('light');
+
+export function LookProvider({children}: PropsWithChildren): ReactElement {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <LookContext value={scheme}>{children}</LookContext>;
+}
+
+export function useScheme(): Scheme {
+  return useContext(LookContext);
+}
+
+export function usePalette(): Palette {
+  return PALETTES[useScheme()];
+}
+
+/** `const useStyles = paletteStyles(palette => ({…}))`, at a file's top level. */
+export function paletteStyles<T extends StyleSheet.NamedStyles<T>>(
+  describe: (palette: Palette) => T,
+): () => T {
+  const sheets = {
+    light: StyleSheet.create<T>(describe(PALETTES.light)),
+    dark: StyleSheet.create<T>(describe(PALETTES.dark)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
