@@ -2,12 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
 import {mailtoUrl} from '../../utils/mailto';
+import {pause} from '../../utils/pause';
 import type {Device} from './device';
+
+const PAINT_MS = 100;
 
 /** The parts that are the same code on both phones and in the browser. */
 export function commonParts(): Pick<
   Device,
-  'language' | 'flagStorage' | 'openMail' | 'copyText'
+  'language' | 'flagStorage' | 'openMail' | 'copyText' | 'afterPaint'
 > {
   const {locale} = Intl.DateTimeFormat().resolvedOptions();
   return {
@@ -15,5 +18,6 @@ export function commonParts(): Pick<
     flagStorage: AsyncStorage,
     openMail: draft => Linking.openURL(mailtoUrl(draft)),
     copyText: text => Clipboard.setString(text),
+    afterPaint: () => pause(PAINT_MS),
   };
 }

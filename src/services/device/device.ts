@@ -64,4 +64,6 @@ export interface Device {
   /** Opens the mail composer. Rejects when there is no mail app. */
   openMail(draft: MailDraft): Promise<void>;
   copyText(text: string): void;
+  /** Resolves once the screen has had time to show a change. */
+  afterPaint(): Promise<void>;
 }

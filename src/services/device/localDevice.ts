@@ -11,6 +11,7 @@ import type {
   PendingReminder,
   ReminderScheduler,
 } from './device';
+import {createTapRelay} from './tapRelay';
 
 type LocalReminder = PendingReminder & ReminderContent;
 
@@ -47,9 +48,8 @@ export interface LocalDevice extends Device {
 const PENDING_LIMIT = 64;
 
 function createNotifications(): LocalNotifications {
-  let listener: ((itemId: string) => void) | null = null;
-  let launchTap: string | null = null;
   return {
+    ...createTapRelay(),
     allowed: false,
     grantsWhenAsked: true,
     timesAsked: 0,
@@ -67,19 +67,6 @@ function createNotifications(): LocalNotifications {
     },
     async nameChannels() {},
     async dismissAll() {},
-    onTap(next) {
-      listener = next;
-      if (launchTap !== null) {
-        this.tap(launchTap);
-      }
-      return () => {
-        listener = null;
-      };
-    },
-    tap(itemId) {
-      launchTap = listener ? null : itemId;
-      listener?.(itemId);
-    },
   };
 }
 
@@ -158,5 +145,6 @@ export function createLocalDevice({
     copyText(text) {
       copiedText.push(text);
     },
+    async afterPaint() {},
   };
 }

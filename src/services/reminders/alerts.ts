@@ -44,7 +44,7 @@ export async function openAlerts(
   const reminders = await openReminderSync(core, device.scheduler, permission);
   const liveStatus = createLiveStatusSync(core, device.liveStatus);
 
-  const job = createSerialJob(async () => {
+  async function run(): Promise<void> {
     const {reminderChannel, liveStatusChannel} = core.text().alerts;
     await device.notifications.nameChannels({
       reminders: reminderChannel,
@@ -52,7 +52,9 @@ export async function openAlerts(
     });
     await unawaited(liveStatus.run());
     await reminders.run();
-  });
+  }
+
+  const job = createSerialJob(run, () => device.afterPaint());
   const resync = (): void => {
     liveStatus.forgetShown();
     job.request();

@@ -7,15 +7,21 @@ export interface SerialJob {
   idle(): Promise<void>;
 }
 
-/** Runs of `work` never overlap, and their failures never reach the caller. */
-export function createSerialJob(work: () => Promise<void>): SerialJob {
+/**
+ * Runs of `work` never overlap, and their failures never reach the caller.
+ * Each waits for `ready`, gathering the requests made meanwhile.
+ */
+export function createSerialJob(
+  work: () => Promise<void>,
+  ready: () => Promise<void>,
+): SerialJob {
   let last = Promise.resolve();
   let waiting = false;
   return {
     request() {
       if (!waiting) {
         waiting = true;
-        last = last.then(() => {
+        last = last.then(ready).then(() => {
           waiting = false;
           return unawaited(work());
         });
