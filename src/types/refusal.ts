@@ -9,4 +9,5 @@ export type RefusalReason =
   | 'tooManyItems'
   | 'placeNameInvalid'
   | 'placeNameTaken'
-  | 'placeInUse';
+  | 'placeInUse'
+  | 'storageFull';

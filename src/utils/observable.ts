@@ -8,6 +8,15 @@ export interface Cell<T> extends Observable<T> {
   set: (value: T) => void;
 }
 
+/** The value has changed whatever a listener does, and the others must hear. */
+function notify(listener: () => void): void {
+  try {
+    listener();
+  } catch (error) {
+    console.error(error);
+  }
+}
+
 export function createCell<T>(initial: T): Cell<T> {
   let current = initial;
   const listeners = new Set<() => void>();
@@ -15,7 +24,7 @@ export function createCell<T>(initial: T): Cell<T> {
     get: () => current,
     set(value) {
       current = value;
-      listeners.forEach(listener => listener());
+      listeners.forEach(notify);
     },
     subscribe(listener) {
       listeners.add(listener);

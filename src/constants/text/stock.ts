@@ -49,6 +49,8 @@ const en: StockText = {
     placeNameInvalid: 'A place name needs 1 to 20 characters.',
     placeNameTaken: 'There is already a place with that name.',
     placeInUse: 'Items are still kept there. Move or use them first.',
+    storageFull:
+      "Couldn't save because storage is full. Free some space, then try again.",
   },
   saveFailed: "Couldn't save, and nothing changed. Please try again.",
 };
@@ -89,6 +91,8 @@ const ko: StockText = {
     placeNameInvalid: '장소 이름은 1~20자로 입력해 주세요.',
     placeNameTaken: '같은 이름의 장소가 이미 있어요.',
     placeInUse: '아직 보관 중인 품목이 있어요. 먼저 옮기거나 사용해 주세요.',
+    storageFull:
+      '저장 공간이 부족해서 저장하지 못했어요. 공간을 확보한 뒤 다시 시도해 주세요.',
   },
   saveFailed: '저장하지 못했어요. 바뀐 내용은 없으니 다시 시도해 주세요.',
 };

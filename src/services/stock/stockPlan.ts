@@ -49,7 +49,10 @@ export class StockPlan {
   /** Fields left out keep their present value. */
   edit(itemId: string, patch: Partial<ItemFields>): Item {
     const before = this.activeItem(itemId);
-    const fields = this.checked({...before, ...patch}, false);
+    // A date is an estimate only when whoever sets it says so.
+    const dateEstimated =
+      before.dateEstimated && (patch.date ?? before.date) === before.date;
+    const fields = this.checked({...before, dateEstimated, ...patch}, false);
     const after: Item = {
       ...before,
       ...fields,

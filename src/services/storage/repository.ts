@@ -25,6 +25,11 @@ export interface Write {
   purgeBefore?: Instant;
 }
 
+export interface WriteResult {
+  /** The ids in stock, oldest first, when an item came back among them. */
+  order: string[] | null;
+}
+
 export interface Archive {
   /** In any status, until purged. */
   item(id: string): Promise<Item | null>;
@@ -39,9 +44,11 @@ export interface Archive {
 
 export interface Repository extends Archive {
   load(): Promise<Snapshot>;
-  /** Rejects with a `Refusal` when it would pass the active item limit. */
-  write(write: Write): Promise<void>;
-  /** Back to a fresh install, with nothing readable left in the file. */
-  erase(): Promise<void>;
+  /** Rejects with a `Refusal` past the item limit, or when the disk is full. */
+  write(write: Write): Promise<WriteResult>;
+  /** Back to a fresh install. */
+  erase(): Promise<Snapshot>;
+  /** Leaves nothing that was deleted readable in the file or its journals. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

@@ -2,9 +2,10 @@ import {Mutex} from 'async-mutex';
 import {MAX_ACTIVE_ITEMS, MESSAGE_PAGE_SIZE} from '../../constants/limits';
 import type {StockChange} from '../../types/stock';
 import {Refusal} from '../../utils/refusal';
+import {closeOnFailure} from './closeOnFailure';
 import {CONNECTION_PRAGMAS, type SqlDriver} from './driver';
 import {applyMigrations, migrate} from './migrations';
-import type {Repository, Snapshot, Write} from './repository';
+import type {Repository, Snapshot, Write, WriteResult} from './repository';
 import {writeRevisions} from './table';
 import {
   ALL_TABLES,
@@ -19,6 +20,7 @@ import {
 import {inTransaction} from './transaction';
 
 const NEWEST_PAGE = `ORDER BY seq DESC LIMIT ${MESSAGE_PAGE_SIZE}`;
+const IN_STOCK = "WHERE status = 'active'";
 const ONLY_ROW = 1;
 
 async function load(driver: SqlDriver): Promise<Snapshot> {
@@ -30,7 +32,7 @@ async function load(driver: SqlDriver): Promise<Snapshot> {
   return {
     settings,
     dialogue,
-    items: await ITEMS.select(driver, "WHERE status = 'active' ORDER BY seq"),
+    items: await ITEMS.select(driver, `${IN_STOCK} ORDER BY seq`),
     places: await PLACES.select(driver, 'ORDER BY sortOrder'),
     messages: await MESSAGES.select(driver, NEWEST_PAGE),
   };
@@ -49,7 +51,7 @@ async function writeChange(
   );
   if (stockMayGrow) {
     const [row] = await driver.execute(
-      "SELECT count(*) AS active FROM items WHERE status = 'active'",
+      `SELECT count(*) AS active FROM items ${IN_STOCK}`,
     );
     if (Number(row?.active) > MAX_ACTIVE_ITEMS) {
       throw new Refusal('itemLimit');
@@ -57,7 +59,22 @@ async function writeChange(
   }
 }
 
-async function writeAll(driver: SqlDriver, write: Write): Promise<void> {
+async function orderAfter(
+  driver: SqlDriver,
+  change: StockChange | undefined,
+): Promise<WriteResult['order']> {
+  const itemReturns = change?.items.some(
+    ({before, after}) =>
+      before && before.status !== 'active' && after?.status === 'active',
+  );
+  if (!itemReturns) {
+    return null;
+  }
+  const sql = `SELECT id FROM items ${IN_STOCK} ORDER BY seq`;
+  return (await driver.execute(sql)).map(({id}) => String(id));
+}
+
+async function writeAll(driver: SqlDriver, write: Write): Promise<WriteResult> {
   if (write.change) {
     await writeChange(driver, write.change);
   }
@@ -78,22 +95,32 @@ async function writeAll(driver: SqlDriver, write: Write): Promise<void> {
       [write.purgeBefore],
     );
   }
+  return {order: await orderAfter(driver, write.change)};
 }
 
-async function erase(driver: SqlDriver): Promise<void> {
-  await inTransaction(driver, async () => {
-    for (const table of ALL_TABLES) {
-      await driver.execute(`DROP TABLE ${table.name}`);
-    }
-    await applyMigrations(driver, 0);
-  });
+async function erase(driver: SqlDriver): Promise<Snapshot> {
+  for (const table of ALL_TABLES) {
+    await driver.execute(`DROP TABLE ${table.name}`);
+  }
+  await applyMigrations(driver, 0);
+  return load(driver);
+}
+
+/** Phones keep old pages in a journal: a WAL, or on older Android a rollback one. */
+async function scrub(driver: SqlDriver): Promise<void> {
+  await driver.execute('PRAGMA journal_size_limit = 0');
+  await driver.execute('VACUUM');
+  await driver.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  await driver.persist?.();
 }
 
 export async function openRepository(driver: SqlDriver): Promise<Repository> {
-  for (const pragma of CONNECTION_PRAGMAS) {
-    await driver.execute(pragma);
-  }
-  await migrate(driver);
+  await closeOnFailure(driver, async () => {
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await driver.execute(pragma);
+    }
+    await migrate(driver);
+  });
 
   // Reads queue too, or they would see a transaction that may yet roll back.
   const queue = new Mutex();
@@ -104,7 +131,8 @@ export async function openRepository(driver: SqlDriver): Promise<Repository> {
     load: () => run(() => load(driver)),
     write: write =>
       run(() => inTransaction(driver, () => writeAll(driver, write))),
-    erase: () => run(() => erase(driver)),
+    erase: () => run(() => inTransaction(driver, () => erase(driver))),
+    scrub: () => run(() => scrub(driver)),
     close: () => run(() => driver.close()),
     item: async id =>
       (await run(() => ITEMS.select(driver, 'WHERE id = ?', [id])))[0] ?? null,

@@ -1,9 +1,16 @@
 import {Mutex} from 'async-mutex';
 import {MESSAGE_PAGE_SIZE} from '../../constants/limits';
-import type {Revision, UndoOffer} from '../../types/stock';
+import type {Item, Revision, UndoOffer} from '../../types/stock';
 import type {Clock} from '../../types/time';
 import {createCell, type Observable} from '../../utils/observable';
-import type {Archive, Repository, Snapshot, Write} from './repository';
+import {closeOnFailure} from './closeOnFailure';
+import type {
+  Archive,
+  Repository,
+  Snapshot,
+  Write,
+  WriteResult,
+} from './repository';
 
 /** A part keeps its identity until it changes, so watchers can compare parts. */
 export interface StoreState extends Snapshot {
@@ -46,14 +53,25 @@ function revised<T extends {id: string}>(
   return result;
 }
 
+function inOrder(items: readonly Item[], ids: string[]): Item[] {
+  const itemsById = new Map(items.map(item => [item.id, item]));
+  return ids.flatMap(id => itemsById.get(id) ?? []);
+}
+
 function afterCommit(
   state: StoreState,
   {change, messages, dialogue, settings, undoable}: Commit,
+  {order}: WriteResult,
   clock: Clock,
 ): StoreState {
   const offer = change && undoable ? {change, committedAt: clock()} : null;
+  const items = revised(
+    state.items,
+    change?.items,
+    it => it.status === 'active',
+  );
   return {
-    items: revised(state.items, change?.items, it => it.status === 'active'),
+    items: order ? inOrder(items, order) : items,
     places: revised(state.places, change?.places),
     messages: messages
       ? [...messages].reverse().concat(state.messages)
@@ -68,11 +86,8 @@ export async function openStore(
   repository: Repository,
   clock: Clock,
 ): Promise<Store> {
-  const load = async (): Promise<StoreState> => ({
-    ...(await repository.load()),
-    undo: null,
-  });
-  const state = createCell(await load());
+  const saved = await closeOnFailure(repository, () => repository.load());
+  const state = createCell<StoreState>({...saved, undo: null});
   const queue = new Mutex();
 
   return {
@@ -82,8 +97,8 @@ export async function openStore(
     commit: plan =>
       queue.runExclusive(async () => {
         const commit = plan(state.get());
-        await repository.write(commit);
-        state.set(afterCommit(state.get(), commit, clock));
+        const result = await repository.write(commit);
+        state.set(afterCommit(state.get(), commit, result, clock));
         return commit;
       }),
     withdrawUndo() {
@@ -106,8 +121,8 @@ export async function openStore(
       }),
     erase: () =>
       queue.runExclusive(async () => {
-        await repository.erase();
-        state.set(await load());
+        state.set({...(await repository.erase()), undo: null});
+        await repository.scrub();
       }),
     close: () => queue.runExclusive(() => repository.close()),
   };
