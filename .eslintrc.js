@@ -32,6 +32,7 @@ module.exports = {
     ],
   },
   overrides: [
+    {files: ['*.mjs'], parserOptions: {ecmaVersion: 2022}},
     {
       files: ['*.ts', '*.tsx'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},

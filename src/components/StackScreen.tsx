@@ -5,7 +5,7 @@ import {
   type ReactElement,
   useLayoutEffect,
 } from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 interface Props extends PropsWithChildren {
@@ -26,6 +26,7 @@ export function StackScreen({title, children}: Props): ReactElement {
         styles.fill,
         {marginBottom: bottom, marginLeft: left, marginRight: right},
       ]}>
+      <StatusBar barStyle="light-content" />
       <View style={styles.fill}>{children}</View>
     </KeyboardAvoidingView>
   );

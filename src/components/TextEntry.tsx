@@ -32,6 +32,7 @@ export interface TextEntryProps extends Omit<
 export function TextEntry({
   initialText = '',
   autoFocus = false,
+  onChangeText,
   style,
   ref,
   ...rest
@@ -39,19 +40,38 @@ export function TextEntry({
   const styles = useStyles();
   const palette = usePalette();
   const input = useRef<TextInput>(null);
-  const [seed, setSeed] = useState({key: 0, text: initialText, autoFocus});
+  const typed = useRef(initialText);
+  const [seed, setSeed] = useState({
+    key: 0,
+    text: initialText,
+    autoFocus,
+    palette,
+  });
+
+  function report(text: string): void {
+    typed.current = text;
+    onChangeText?.(text);
+  }
+
+  /** Only a new input takes new text without becoming controlled. */
+  function restart(text: string, focus = input.current?.isFocused()): void {
+    setSeed(({key}) => ({key: key + 1, text, autoFocus: !!focus, palette}));
+  }
+
+  // A change of colour would put a native input back to its first text.
+  if (seed.palette !== palette) {
+    restart(typed.current);
+  }
 
   useImperativeHandle(ref, () => ({
     focus: () => input.current?.focus(),
     setText(text, options) {
-      const focus = options?.focus ?? input.current?.isFocused() ?? false;
-      if (text === '' && seed.text === '') {
+      if (text === '') {
         input.current?.clear();
       } else {
-        // Only a new input takes new text without becoming controlled.
-        setSeed(({key}) => ({key: key + 1, text, autoFocus: focus}));
+        restart(text, options?.focus);
       }
-      rest.onChangeText?.(text);
+      report(text);
     },
   }));
 
@@ -65,6 +85,7 @@ export function TextEntry({
       autoCorrect={false}
       placeholderTextColor={palette.secondary}
       {...rest}
+      onChangeText={report}
       style={[styles.input, style]}
     />
   );

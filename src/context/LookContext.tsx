@@ -4,14 +4,21 @@ import {
   type ReactElement,
   useContext,
 } from 'react';
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {type Palette, PALETTES, type Scheme} from '../constants/palette';
 
 const LookContext = createContext<Scheme>('light');
 
 export function LookProvider({children}: PropsWithChildren): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <LookContext value={scheme}>{children}</LookContext>;
+  return (
+    <LookContext value={scheme}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      {children}
+    </LookContext>
+  );
 }
 
 export function useScheme(): Scheme {
