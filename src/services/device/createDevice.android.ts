@@ -6,11 +6,12 @@ import {escapeHtml} from './notifee/android';
 import {ongoingNotification} from './notifee/liveStatus';
 import {notifeeNotifications} from './notifee/notifications';
 import {createNotifeeScheduler} from './notifee/scheduler';
-import {relayTapOn} from './notifee/taps';
+import {listenForReminderTaps, relayTapOn} from './notifee/taps';
 
 const PENDING_LIMIT = 50;
 
 export function createDevice(): Device {
+  listenForReminderTaps();
   // From a cold start, Android gives the tap here and not as an event.
   unawaited(
     notifee

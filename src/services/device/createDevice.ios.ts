@@ -5,10 +5,12 @@ import type {Device} from './device';
 import {createLiveActivity} from './liveActivity';
 import {notifeeNotifications} from './notifee/notifications';
 import {createNotifeeScheduler} from './notifee/scheduler';
+import {listenForReminderTaps} from './notifee/taps';
 
 const PENDING_LIMIT = 64;
 
 export function createDevice(): Device {
+  listenForReminderTaps();
   return {
     ...commonParts(),
     deliversAlerts: true,

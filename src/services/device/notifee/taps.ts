@@ -20,7 +20,7 @@ async function relayPress({type, detail}: Event): Promise<void> {
   }
 }
 
-/** For the entry file: a tap can arrive before any screen exists. */
+/** Must run as the entry file loads: a tap can come before any screen exists. */
 export function listenForReminderTaps(): void {
   notifee.onBackgroundEvent(relayPress);
   notifee.onForegroundEvent(relayPress);
