@@ -11,6 +11,8 @@ import {useText} from '../context/LanguageContext';
 import {usePalette} from '../context/LookContext';
 import {useServices} from '../context/ServicesContext';
 import {ChatScreen} from '../screens/chat/ChatScreen';
+import {ExpiringScreen} from '../screens/expiring/ExpiringScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import type {TabName} from '../types/device';
 import type {TabRoutes} from './routes';
 
@@ -53,6 +55,8 @@ export function Tabs(): ReactElement {
         tabBarStyle: {height: BAR_HEIGHT + bottom},
       })}>
       <Tab.Screen name="Chat" component={ChatScreen} />
+      <Tab.Screen name="Expiring" component={ExpiringScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
