@@ -1,0 +1,68 @@
+import {useCallback, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import {useServices} from '../../context/ServicesContext';
+import type {ChatMessage} from '../../types/chat';
+import {dayOf} from '../../utils/days';
+import {failureLabel} from '../../utils/labels';
+import {spokenReply} from './lotFacts';
+
+export interface Outgoing {
+  text: string;
+}
+
+interface Outbox {
+  waiting: Outgoing[];
+  /** Why the latest message was not saved. */
+  failure: string | null;
+  dismissFailure(): void;
+  /** Resolves to whether the message was saved. */
+  send(text: string): Promise<boolean>;
+  undo(changeId: string): void;
+}
+
+export function useOutbox(): Outbox {
+  const {chat, clock, text: currentText} = useServices();
+  const [waiting, setWaiting] = useState<Outgoing[]>([]);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const receive = useCallback(
+    (reply: Promise<ChatMessage>): Promise<boolean> => {
+      setFailure(null);
+      return reply.then(
+        message => {
+          AccessibilityInfo.announceForAccessibility(
+            spokenReply(message, dayOf(clock()), currentText()),
+          );
+          return true;
+        },
+        (error: unknown) => {
+          setFailure(failureLabel(error, currentText()));
+          return false;
+        },
+      );
+    },
+    [clock, currentText],
+  );
+
+  const send = useCallback(
+    async (text: string): Promise<boolean> => {
+      const outgoing = {text};
+      setWaiting(others => [...others, outgoing]);
+      const saved = await receive(chat.send(text));
+      setWaiting(all => all.filter(other => other !== outgoing));
+      return saved;
+    },
+    [chat, receive],
+  );
+
+  return {
+    waiting,
+    failure,
+    dismissFailure: () => setFailure(null),
+    send,
+    undo: useCallback(
+      changeId => receive(chat.undo(changeId)),
+      [chat, receive],
+    ),
+  };
+}
