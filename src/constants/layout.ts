@@ -10,6 +10,11 @@ export const TOUCH_TARGET = 44;
 export const CHIP_HEIGHT = 36;
 export const BAR_HEIGHT = 56;
 export const DIALOG_WIDTH = 340;
+export const SHEET_WIDTH = 430;
+export const ADD_BUTTON_SIZE = 56;
+export const SWIPE_BUTTON_WIDTH = 76;
+
+export const MOTION_MS = 220;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

@@ -1,5 +1,8 @@
 export const DEFAULT_UNIT = '개';
 
+/** Offered as chips in the form. */
+export const USUAL_UNITS = '개 병 팩 봉지 캔 통 g kg ml L'.split(' ');
+
 export interface Measure {
   /** The small unit of the same dimension. */
   base: 'g' | 'ml';
