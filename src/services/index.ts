@@ -6,6 +6,7 @@ import {type Core, openCore} from './core';
 import type {Device} from './device/device';
 import {type FlagService, openFlags} from './device/flags';
 import {type Alerts, openAlerts} from './reminders/alerts';
+import {closeOnFailure} from './storage/closeOnFailure';
 import type {SqlDriver} from './storage/driver';
 
 export interface ServiceParts {
@@ -41,7 +42,9 @@ export async function openServices(parts: ServiceParts): Promise<Services> {
     openCore({driver, clock, phoneLanguage, model}),
     openFlags(device.flagStorage),
   ]);
-  const alerts = await openAlerts(core, device, flags);
+  const alerts = await closeOnFailure(core.store, () =>
+    openAlerts(core, device, flags),
+  );
   const parserStatus = createCell<ParserStatus>('basic');
 
   async function readParserStatus(): Promise<void> {
