@@ -7,6 +7,9 @@ import {openNodeDriver} from '../../src/services/storage/nodeDriver';
 import type {Language} from '../../src/types/settings';
 import type {Instant} from '../../src/types/time';
 
+/** The page's own, inside `evaluate`. */
+declare const indexedDB: typeof import('fake-indexeddb').indexedDB;
+
 export type Seed = (core: Core) => Promise<unknown>;
 
 /** The database file that the app's own services leave after `seed`. */
