@@ -1,12 +1,12 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
+import {PlaceNameDialog} from '../../components/PlaceNameDialog';
 import {SPACE} from '../../constants/layout';
 import {useText} from '../../context/LanguageContext';
 import {useServices, useStore} from '../../context/ServicesContext';
 import {type PlaceChoice, usePlaceChoices} from '../../context/usePlaces';
 import {DeletePlaceDialog} from './DeletePlaceDialog';
-import {PlaceNameDialog} from './PlaceNameDialog';
 import {SettingsCard} from './SettingsCard';
 import {SettingsRow} from './SettingsRow';
 

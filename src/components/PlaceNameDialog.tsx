@@ -1,8 +1,8 @@
 import {type ReactElement, useRef} from 'react';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {TextField} from '../../components/TextField';
-import {useText} from '../../context/LanguageContext';
-import {useWrite} from '../../context/useWrite';
+import {ConfirmDialog} from './ConfirmDialog';
+import {TextField} from './TextField';
+import {useText} from '../context/LanguageContext';
+import {useWrite} from '../context/useWrite';
 
 interface Props {
   title: string;
