@@ -9,6 +9,9 @@ import {FONT, TYPE} from '../constants/typography';
 import {useText} from '../context/LanguageContext';
 import {usePalette} from '../context/LookContext';
 import {useServices} from '../context/ServicesContext';
+import {ItemDetailScreen} from '../screens/inventory/ItemDetailScreen';
+import {ItemFormScreen} from '../screens/inventory/ItemFormScreen';
+import {UsedUpScreen} from '../screens/inventory/UsedUpScreen';
 import type {StackRoutes} from './routes';
 import {Tabs} from './Tabs';
 import {useNavigationTheme} from './useNavigationTheme';
@@ -55,6 +58,9 @@ export function RootStack(): ReactElement {
           component={Tabs}
           options={{headerShown: false}}
         />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+        <Stack.Screen name="UsedUp" component={UsedUpScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,6 +12,7 @@ import {usePalette} from '../context/LookContext';
 import {useServices} from '../context/ServicesContext';
 import {ChatScreen} from '../screens/chat/ChatScreen';
 import {ExpiringScreen} from '../screens/expiring/ExpiringScreen';
+import {InventoryScreen} from '../screens/inventory/InventoryScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import type {TabName} from '../types/device';
 import type {TabRoutes} from './routes';
@@ -55,6 +56,7 @@ export function Tabs(): ReactElement {
         tabBarStyle: {height: BAR_HEIGHT + bottom},
       })}>
       <Tab.Screen name="Chat" component={ChatScreen} />
+      <Tab.Screen name="Inventory" component={InventoryScreen} />
       <Tab.Screen name="Expiring" component={ExpiringScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

@@ -15,8 +15,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ItemDetail: {itemId: string};
-  /** Edits `itemId`, or else adds an item, starting from `name`. */
-  ItemForm: {itemId?: string; name?: string};
+  /** Edits `itemId`, or else adds an item, starting from `name` and `placeId`. */
+  ItemForm: {itemId?: string; name?: string; placeId?: string};
+  UsedUp: undefined;
   ReportDraft: {sourceText: string; parsedJson: string};
 };
 
