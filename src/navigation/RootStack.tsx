@@ -12,6 +12,7 @@ import {useServices} from '../context/ServicesContext';
 import {ItemDetailScreen} from '../screens/inventory/ItemDetailScreen';
 import {ItemFormScreen} from '../screens/inventory/ItemFormScreen';
 import {UsedUpScreen} from '../screens/inventory/UsedUpScreen';
+import {ReportDraftScreen} from '../screens/report/ReportDraftScreen';
 import type {StackRoutes} from './routes';
 import {Tabs} from './Tabs';
 import {useNavigationTheme} from './useNavigationTheme';
@@ -61,6 +62,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
         <Stack.Screen name="ItemForm" component={ItemFormScreen} />
         <Stack.Screen name="UsedUp" component={UsedUpScreen} />
+        <Stack.Screen name="ReportDraft" component={ReportDraftScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,8 +1,4 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -10,13 +6,14 @@ import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {ErrorNotice} from '../../../components/ErrorNotice';
+import {Footer} from '../../../components/Footer';
+import {LeaveGuard} from '../../../components/LeaveGuard';
 import {TextField} from '../../../components/TextField';
 import {SPACE} from '../../../constants/layout';
 import {useText} from '../../../context/LanguageContext';
 import {useItemSaver} from '../../../context/useItemSaver';
 import {useWrite} from '../../../context/useWrite';
 import type {ItemFields} from '../../../types/stock';
-import {Footer} from '../Footer';
 import {DateFields} from './DateFields';
 import {NameField} from './NameField';
 import {PlaceField} from './PlaceField';
@@ -39,7 +36,6 @@ export function ItemForm({initial, itemId}: Props): ReactElement {
   const {write, failure} = useWrite();
   const saved = useRef(false);
   const [askingZero, setAskingZero] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
   async function saveAndLeave(fields: ItemFields): Promise<void> {
     setAskingZero(false);
@@ -55,10 +51,6 @@ export function ItemForm({initial, itemId}: Props): ReactElement {
 
   const draft = useDraft(initial, problems, async fields =>
     fields.quantity === 0 ? setAskingZero(true) : saveAndLeave(fields),
-  );
-
-  usePreventRemove(isChanged(draft.fields), ({data: {action}}) =>
-    saved.current ? navigation.dispatch(action) : setLeaving(action),
   );
 
   return (
@@ -98,21 +90,7 @@ export function ItemForm({initial, itemId}: Props): ReactElement {
         onConfirm={() => saveAndLeave(draft.fields)}
         onCancel={() => setAskingZero(false)}
       />
-      <ConfirmDialog
-        destructive
-        visible={leaving !== null}
-        title={form.leaveQuestion}
-        message={form.leaveWarning}
-        confirmLabel={form.leave}
-        cancelLabel={form.stay}
-        onConfirm={() => {
-          setLeaving(null);
-          if (leaving) {
-            navigation.dispatch(leaving);
-          }
-        }}
-        onCancel={() => setLeaving(null)}
-      />
+      <LeaveGuard changed={isChanged(draft.fields)} saved={saved} />
     </>
   );
 }
