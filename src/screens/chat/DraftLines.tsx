@@ -29,7 +29,7 @@ export function DraftLines({draft}: {draft: DraftLine[]}): ReactElement {
                 {text.chat.notSaved}
               </AppText>
             )}
-            <LotSummary facts={facts} faint={false} remarks={[]} />
+            <LotSummary facts={facts} />
           </View>
         );
       })}

@@ -81,6 +81,7 @@ export function LotCard({message, lot, change}: Props): ReactElement {
       style={styles.card}>
       <LotSummary
         facts={facts}
+        opens
         faint={!item}
         badge={liveDate && <DaysBadge date={liveDate} />}
         remarks={remarks}

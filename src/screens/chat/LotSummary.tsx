@@ -13,26 +13,40 @@ export interface Remark {
   text: string;
 }
 
-interface Props {
-  facts: LotFacts;
-  /** For a lot that is not in stock: a draft, or one that has gone. */
-  faint: boolean;
-  badge?: ReactNode;
-  remarks: Remark[];
+interface FactProps {
+  fact: Fact;
+  size: 'body' | 'detail';
+  ink: Ink;
 }
 
-function worded({value, was}: Fact, size: 'body' | 'detail'): ReactNode {
-  return was === undefined ? (
-    value
-  ) : (
-    <>
-      <AppText size={size} ink="secondary">
-        {was} →{' '}
-      </AppText>
-      <AppText size={size} ink="blue" bold>
+interface Props {
+  facts: LotFacts;
+  /** For a lot that has left the stock. */
+  faint?: boolean;
+  /** Shows that a tap leads somewhere. */
+  opens?: boolean;
+  badge?: ReactNode;
+  remarks?: Remark[];
+}
+
+/** A change wraps at its arrow, so that each side stays whole. */
+function FactText({fact: {value, was}, size, ink}: FactProps): ReactElement {
+  const changed = was !== undefined;
+  return (
+    <View style={styles.fact}>
+      {changed && (
+        <AppText size={size} ink="secondary" style={styles.shrinks}>
+          {`${was} → `}
+        </AppText>
+      )}
+      <AppText
+        size={size}
+        ink={changed ? 'blue' : ink}
+        bold={changed || size === 'body'}
+        style={styles.shrinks}>
         {value}
       </AppText>
-    </>
+    </View>
   );
 }
 
@@ -42,33 +56,41 @@ function Detail({icon, fact}: {icon: IconName; fact: Fact}): ReactElement {
       <View style={styles.detailIcon}>
         <Icon name={icon} size="small" />
       </View>
-      <AppText size="detail" ink="secondary" style={styles.shrinks}>
-        {worded(fact, 'detail')}
-      </AppText>
+      <FactText fact={fact} size="detail" ink="secondary" />
     </View>
   );
 }
 
 export function LotSummary({
-  facts,
+  facts: {name, quantity, place, date, memo},
   faint,
+  opens,
   badge,
-  remarks,
+  remarks = [],
 }: Props): ReactElement {
-  const {name, quantity, place, date, memo} = facts;
   return (
     <View style={styles.summary}>
-      <View style={styles.line}>
-        <AppText bold ink={faint ? 'secondary' : 'text'} style={styles.shrinks}>
-          {worded(name, 'body')}
-        </AppText>
+      <View style={styles.heading}>
+        <View style={styles.name}>
+          <FactText
+            fact={name}
+            size="body"
+            ink={faint ? 'secondary' : 'text'}
+          />
+        </View>
         {quantity && (
-          <AppText
-            bold
-            ink={faint ? 'secondary' : 'blue'}
-            style={styles.shrinks}>
-            {worded(quantity, 'body')}
-          </AppText>
+          <View style={styles.quantity}>
+            <FactText
+              fact={quantity}
+              size="body"
+              ink={faint ? 'secondary' : 'blue'}
+            />
+          </View>
+        )}
+        {opens && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" />
+          </View>
         )}
       </View>
       <View style={styles.line}>
@@ -91,13 +113,21 @@ export function LotSummary({
 
 const styles = StyleSheet.create({
   summary: {gap: SPACE.xs},
+  heading: {flexDirection: 'row'},
+  name: {flex: 1},
+  quantity: {maxWidth: '55%', marginLeft: SPACE.sm},
+  chevron: {
+    marginTop: (TYPE.body.lineHeight - ICON_SIZE.medium) / 2,
+    marginRight: -SPACE.xs,
+  },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACE.md,
+    gap: SPACE.xs,
   },
+  fact: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1},
   detail: {flexDirection: 'row', flexShrink: 1, gap: SPACE.xs},
   detailIcon: {paddingTop: (TYPE.detail.lineHeight - ICON_SIZE.small) / 2},
   shrinks: {flexShrink: 1},

@@ -36,7 +36,6 @@ const useStyles = paletteStyles(palette => ({
     paddingVertical: SPACE.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: palette.border,
-    backgroundColor: palette.card,
   },
   text: {flex: 1},
 }));
