@@ -4,6 +4,7 @@ import {AppText} from '../../components/AppText';
 import {EmptyState} from '../../components/EmptyState';
 import {ItemRow} from '../../components/ItemRow';
 import {TabScreen} from '../../components/TabScreen';
+import {UndoSnackbar} from '../../components/UndoSnackbar';
 import {SPACE} from '../../constants/layout';
 import {useText} from '../../context/LanguageContext';
 import {paletteStyles} from '../../context/LookContext';
@@ -55,6 +56,7 @@ export function ExpiringScreen({
           />
         }
       />
+      <UndoSnackbar />
     </TabScreen>
   );
 }
