@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {Switch} from 'react-native';
+import {Pressable, Switch} from 'react-native';
 import {ErrorNotice} from '../../components/ErrorNotice';
-import {SPACE} from '../../constants/layout';
 import {useText} from '../../context/LanguageContext';
 import {usePalette} from '../../context/LookContext';
 import {useServices, useStore} from '../../context/ServicesContext';
@@ -14,8 +13,16 @@ export function LiveStatusRow(): ReactElement {
   const {changeSettings} = useServices();
   const on = useStore(state => state.settings.liveActivityOn);
   const {write, failure} = useWrite();
+  // The browser's switch takes a second colour for when it is on.
+  const thumb = {thumbColor: palette.onFill, activeThumbColor: palette.onFill};
+
+  function toggle(): void {
+    write(() => changeSettings({liveActivityOn: !on}));
+  }
+
   return (
-    <>
+    // The switch alone is too small for a thumb.
+    <Pressable accessible={false} tabIndex={-1} onPress={toggle}>
       <SettingsRow
         icon="push-pin"
         label={text.liveStatus}
@@ -23,15 +30,12 @@ export function LiveStatusRow(): ReactElement {
         <Switch
           aria-label={text.liveStatus}
           value={on}
-          hitSlop={SPACE.md}
           trackColor={{false: palette.outline, true: palette.primary}}
-          thumbColor={palette.onFill}
-          onValueChange={liveActivityOn => {
-            write(() => changeSettings({liveActivityOn}));
-          }}
+          {...thumb}
+          onValueChange={toggle}
         />
       </SettingsRow>
       {failure !== null && <ErrorNotice message={failure} />}
-    </>
+    </Pressable>
   );
 }
