@@ -51,7 +51,7 @@ function Row({item, highlight, ...rest}: Props): ReactElement {
             {quantityLabel(item.quantity, item.unit)}
           </AppText>
         </View>
-        <View style={[styles.line, styles.wrapping]}>
+        <View style={[styles.line, styles.centred]}>
           <AppText size="detail" ink="secondary" style={styles.details}>
             {item.date
               ? `${place} · ${dayLabel(item.date, today, text)}`
@@ -87,11 +87,14 @@ const useStyles = paletteStyles(palette => ({
   row: {gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md},
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.md,
+    rowGap: SPACE.xs,
   },
-  wrapping: {flexWrap: 'wrap', alignItems: 'center', rowGap: SPACE.xs},
-  name: {flex: 1},
-  quantity: {maxWidth: '55%', textAlign: 'right'},
-  details: {flexShrink: 1},
+  centred: {alignItems: 'center'},
+  // A quantity that would squeeze the name further drops below it.
+  name: {flexGrow: 1, flexBasis: '45%', minWidth: 0},
+  quantity: {maxWidth: '100%'},
+  details: {maxWidth: '100%'},
 }));

@@ -12,7 +12,7 @@ export const BAR_HEIGHT = 56;
 export const DIALOG_WIDTH = 340;
 export const SHEET_WIDTH = 430;
 export const ADD_BUTTON_SIZE = 56;
-export const SWIPE_BUTTON_WIDTH = 76;
+export const SWIPE_BUTTON_WIDTH = 88;
 
 export const MOTION_MS = 220;
 

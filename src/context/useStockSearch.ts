@@ -56,6 +56,7 @@ export function useStockSearch(typed: string, sort: ItemSort): StockSearch {
     }
   }, [waiting, typed]);
 
+  const highlight = useMemo(() => createHighlighter(query), [query]);
   return useMemo(() => {
     const near = matches.length === 0 ? itemsNear(query, items) : [];
     const names = new Set(near.map(({name}) => name));
@@ -63,7 +64,7 @@ export function useStockSearch(typed: string, sort: ItemSort): StockSearch {
       query: tidyName(query),
       matches,
       nearNames: [...names].slice(0, MOST_NEAR_NAMES),
-      highlight: createHighlighter(query),
+      highlight,
     };
-  }, [query, matches, items]);
+  }, [query, matches, items, highlight]);
 }

@@ -1,4 +1,13 @@
-import {type ReactElement, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {StyleSheet} from 'react-native';
 import {Chip} from '../../components/Chip';
 import {TabScreen} from '../../components/TabScreen';
 import type {TextEntryHandle} from '../../components/TextEntry';
@@ -37,6 +46,9 @@ export function InventoryScreen({
     [search, placeId],
   );
 
+  // The chips catch up after the rows are on screen.
+  const counted = useDeferredValue(search.matches);
+
   useEffect(() => {
     if (params) {
       entry.current?.setText(params.query);
@@ -44,6 +56,10 @@ export function InventoryScreen({
     }
   }, [params]);
 
+  const open = useCallback(
+    (itemId: string) => navigation.navigate('ItemDetail', {itemId}),
+    [navigation],
+  );
   const add = (name?: string): void =>
     navigation.navigate('ItemForm', {name, placeId: placeId ?? undefined});
 
@@ -52,9 +68,9 @@ export function InventoryScreen({
       title={common.tabs.Inventory}
       accessory={
         <Chip
-          icon="history"
           label={inventory.usedUp.title}
           onPress={() => navigation.navigate('UsedUp')}
+          style={styles.usedUp}
         />
       }>
       <SearchField
@@ -62,14 +78,9 @@ export function InventoryScreen({
         clearable={typed !== ''}
         onChangeText={setTyped}
       />
-      <PlaceFilter
-        items={search.matches}
-        placeId={placeId}
-        onChange={choosePlace}
-      />
+      <PlaceFilter items={counted} placeId={placeId} onChange={choosePlace} />
       <ItemList
-        // A new list starts at its top, and draws one screenful first.
-        key={`${placeId} ${search.query}`}
+        filterKey={`${placeId} ${search.query}`}
         items={rows}
         highlight={search.highlight}
         header={
@@ -91,8 +102,8 @@ export function InventoryScreen({
             onShowAllPlaces={() => choosePlace(null)}
           />
         }
-        onOpen={({id}) => navigation.navigate('ItemDetail', {itemId: id})}
-        onTake={(item, kind) => setRequest({item, kind})}
+        onOpen={open}
+        onTake={setRequest}
       />
       <UndoSnackbar>
         <AddButton onPress={() => add()} />
@@ -101,3 +112,5 @@ export function InventoryScreen({
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({usedUp: {flexShrink: 1}});

@@ -18,7 +18,12 @@ import type {Draft} from './useDraft';
 
 const DATE_KINDS: readonly DateKind[] = ['none', 'useBy', 'sellBy', 'checkBy'];
 
-export function DateFields({draft}: {draft: Draft}): ReactElement {
+interface Props {
+  draft: Draft;
+  onCalendarShown: () => void;
+}
+
+export function DateFields({draft, onCalendarShown}: Props): ReactElement {
   const text = useText();
   const {fields, form} = text.item;
   const today = useToday();
@@ -97,7 +102,11 @@ export function DateFields({draft}: {draft: Draft}): ReactElement {
             />
           ))}
         </ChipStrip>
-        {calendarOpen && <DayCalendar selected={day} onPick={pick} />}
+        {calendarOpen && (
+          <View onLayout={onCalendarShown}>
+            <DayCalendar selected={day} onPick={pick} />
+          </View>
+        )}
       </View>
     </>
   );

@@ -4,7 +4,7 @@ import {Calendar, type DateData} from 'react-native-calendars';
 import {AppText} from '../../../components/AppText';
 import {IconButton} from '../../../components/IconButton';
 import {Touchable} from '../../../components/Touchable';
-import {RADIUS, SPACE} from '../../../constants/layout';
+import {RADIUS, SPACE, TOUCH_TARGET} from '../../../constants/layout';
 import {useText} from '../../../context/LanguageContext';
 import {paletteStyles} from '../../../context/LookContext';
 import {useToday} from '../../../context/TodayContext';
@@ -51,10 +51,8 @@ function MonthHeader({month, addMonth}: HeaderProps): ReactElement {
             key={weekday}
             size="caption"
             ink="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={LARGEST_FONT_SCALE}
             style={layout.column}>
-            {weekday}
+            {weekday[0]}
           </AppText>
         ))}
       </View>
@@ -87,6 +85,7 @@ function DayCell({date, marking, onPress}: DayProps): ReactElement {
         selected && styles.selected,
       ]}>
       <AppText
+        size="detail"
         bold={selected || day === today}
         ink={selected ? 'onFill' : restingInk}
         maxFontSizeMultiplier={LARGEST_FONT_SCALE}>
@@ -118,7 +117,13 @@ export function DayCalendar({selected, onPick}: Props): ReactElement {
 }
 
 const layout = StyleSheet.create({
-  calendar: {marginHorizontal: -SPACE.md, paddingLeft: 0, paddingRight: 0},
+  // Room for six weeks, so that the arrows stay under the finger.
+  calendar: {
+    minHeight: 7 * TOUCH_TARGET + SPACE.xl,
+    marginHorizontal: -SPACE.md,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
   row: {flexDirection: 'row', alignItems: 'center'},
   column: {flex: 1, textAlign: 'center'},
 });

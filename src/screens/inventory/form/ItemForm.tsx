@@ -34,6 +34,7 @@ export function ItemForm({initial, itemId}: Props): ReactElement {
   } = useText();
   const {problems, isChanged, save} = useItemSaver(initial, itemId);
   const {write, failure} = useWrite();
+  const scroller = useRef<ScrollView>(null);
   const saved = useRef(false);
   const [askingZero, setAskingZero] = useState(false);
 
@@ -56,13 +57,17 @@ export function ItemForm({initial, itemId}: Props): ReactElement {
   return (
     <>
       <ScrollView
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         <Card style={styles.card}>
           <NameField draft={draft} isNew={!itemId} />
           <QuantityFields draft={draft} />
           <PlaceField draft={draft} />
-          <DateFields draft={draft} />
+          <DateFields
+            draft={draft}
+            onCalendarShown={() => scroller.current?.scrollToEnd()}
+          />
           <TextField
             {...draft.entryProps('memo')}
             multiline

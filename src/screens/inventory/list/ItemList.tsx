@@ -1,34 +1,40 @@
-import {type ReactElement, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {SwipeListView} from 'react-native-swipe-list-view';
-import {ItemRow} from '../../../components/ItemRow';
 import {
-  ADD_BUTTON_SIZE,
-  SPACE,
-  SWIPE_BUTTON_WIDTH,
-} from '../../../constants/layout';
-import {useText} from '../../../context/LanguageContext';
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {
+  FlatList,
+  Keyboard,
+  type ListRenderItem,
+  StyleSheet,
+} from 'react-native';
+import type {SwipeRow} from 'react-native-swipe-list-view';
+import {ADD_BUTTON_SIZE, SPACE} from '../../../constants/layout';
 import type {Highlighter} from '../../../types/inventory';
-import type {Item, TakeKind} from '../../../types/stock';
-import {TAKE_KINDS} from '../takeKinds';
-import {SwipeButtons} from './SwipeButtons';
+import type {Item} from '../../../types/stock';
+import {type RowActions, SwipeableRow} from './SwipeableRow';
 
-const OPEN_OFFSET = -TAKE_KINDS.length * SWIPE_BUTTON_WIDTH;
-/** A swipe that goes this far opens the sheet without a tap. */
-const FULL_SWIPE_OFFSET = OPEN_OFFSET - SWIPE_BUTTON_WIDTH;
-/** Less than this is a finger trembling on a tap or a scroll. */
-const SWIPE_SLOP = 10;
+const SCREENFUL = 9;
+const TYPING_PAUSE_MS = 600;
 
-interface Props {
+interface Props extends RowActions {
+  /** When this changes, the list starts again from its top. */
+  filterKey: string;
   items: readonly Item[];
   highlight: Highlighter;
   header: ReactElement | null;
   empty: ReactElement;
-  onOpen: (item: Item) => void;
-  onTake: (item: Item, kind: TakeKind) => void;
 }
 
+/** Rows are kept by position, since filling one in costs less than making one. */
+const positionOf = (_: Item, index: number): string => String(index);
+
 export function ItemList({
+  filterKey,
   items,
   highlight,
   header,
@@ -36,87 +42,74 @@ export function ItemList({
   onOpen,
   onTake,
 }: Props): ReactElement {
-  const {take} = useText().item;
-  const list = useRef<SwipeListView<Item>>(null);
-  // Only the row being swiped has its buttons, which halves the cost of a row.
-  const [swipedId, setSwipedId] = useState<string | null>(null);
-  // A swipe with a mouse ends in a click.
-  const justSwiped = useRef(false);
-  const actions = TAKE_KINDS.map(name => ({name, label: take[name]}));
+  const list = useRef<FlatList<Item>>(null);
+  const swipedRow = useRef<SwipeRow<Item>>(null);
+  const scrolled = useRef(false);
+  const [scrollEnabled, setScrollEnabled] = useState(true);
 
-  function startTake(item: Item, kind: TakeKind): void {
-    list.current?.closeAllOpenRows();
-    onTake(item, kind);
-  }
+  // While keys are coming, rows out of sight would only hold up the next one.
+  const [settledKey, settle] = useState(filterKey);
+  const shown = useMemo(
+    () => (settledKey === filterKey ? items : items.slice(0, SCREENFUL)),
+    [settledKey, filterKey, items],
+  );
+  useEffect(() => {
+    if (scrolled.current) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+    }
+    const timer = setTimeout(() => settle(filterKey), TYPING_PAUSE_MS);
+    return () => {
+      clearTimeout(timer);
+      settle('');
+    };
+  }, [filterKey]);
 
-  function press(item: Item): void {
-    if (justSwiped.current) {
-      return;
+  const onSwipeStart = useCallback((row: SwipeRow<Item> | null) => {
+    if (row !== swipedRow.current) {
+      swipedRow.current?.closeRow();
+      swipedRow.current = row;
     }
-    if (swipedId === item.id) {
-      list.current?.closeAllOpenRows();
-    } else {
-      onOpen(item);
-    }
-  }
+  }, []);
+  // An open row must not come to hold another item.
+  useEffect(() => onSwipeStart(null), [items, onSwipeStart]);
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({item}) => (
+      <SwipeableRow
+        item={item}
+        highlight={highlight}
+        onOpen={onOpen}
+        onTake={onTake}
+        onSwipeStart={onSwipeStart}
+        setScrollEnabled={setScrollEnabled}
+      />
+    ),
+    [highlight, onOpen, onTake, onSwipeStart],
+  );
 
   return (
-    <SwipeListView
+    <FlatList
       ref={list}
       testID="item-list"
-      data={items}
-      extraData={swipedId}
-      keyExtractor={item => item.id}
-      renderItem={({item}) => (
-        <ItemRow
-          item={item}
-          highlight={highlight}
-          onPressIn={() => (justSwiped.current = false)}
-          onPress={() => press(item)}
-          onLongPress={() => startTake(item, 'use')}
-          accessibilityActions={actions}
-          onAccessibilityAction={({nativeEvent}) =>
-            startTake(item, nativeEvent.actionName as TakeKind)
-          }
-        />
-      )}
-      renderHiddenItem={({item}) =>
-        item.id === swipedId ? (
-          <SwipeButtons onTake={kind => startTake(item, kind)} />
-        ) : (
-          <View />
-        )
-      }
-      swipeGestureBegan={id => {
-        justSwiped.current = true;
-        setSwipedId(id);
-      }}
-      swipeGestureEnded={(id, {translateX}) => {
-        const item = items.find(it => it.id === id);
-        if (item && translateX <= FULL_SWIPE_OFFSET) {
-          onTake(item, 'use');
-          // The row is about to be sent to its open position.
-          setTimeout(() => list.current?.closeAllOpenRows());
-        }
-      }}
-      onRowOpen={setSwipedId}
-      onRowDidClose={id => setSwipedId(open => (open === id ? null : open))}
-      rightOpenValue={OPEN_OFFSET}
-      swipeToOpenPercent={25}
-      directionalDistanceChangeThreshold={SWIPE_SLOP}
-      friction={12}
-      tension={80}
-      disableRightSwipe
-      disableHiddenLayoutCalculation
-      closeOnRowBeginSwipe
-      closeOnRowPress={false}
-      initialNumToRender={10}
-      windowSize={11}
+      data={shown}
+      keyExtractor={positionOf}
+      renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      contentContainerStyle={styles.content}
+      initialNumToRender={SCREENFUL}
+      windowSize={15}
+      maxToRenderPerBatch={20}
+      scrollEnabled={scrollEnabled}
+      onScroll={({nativeEvent}) => {
+        scrolled.current = nativeEvent.contentOffset.y > 0;
+        if (scrolled.current) {
+          settle(filterKey);
+          onSwipeStart(null);
+        }
+      }}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
     />
   );
 }

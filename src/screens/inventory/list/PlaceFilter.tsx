@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {useText} from '../../../context/LanguageContext';
@@ -12,7 +12,7 @@ interface Props {
   onChange: (placeId: string | null) => void;
 }
 
-export function PlaceFilter({items, placeId, onChange}: Props): ReactElement {
+function PlaceChips({items, placeId, onChange}: Props): ReactElement {
   const {inventory} = useText();
   const choices = [
     {id: null, label: inventory.allPlaces},
@@ -35,3 +35,5 @@ export function PlaceFilter({items, placeId, onChange}: Props): ReactElement {
     </ChipRow>
   );
 }
+
+export const PlaceFilter = memo(PlaceChips);

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Touchable} from '../../../components/Touchable';
 import {SPACE} from '../../../constants/layout';
@@ -17,7 +17,11 @@ interface Props {
 export function SortBar({count, sort, onChange}: Props): ReactElement {
   const {inventory} = useText();
   return (
-    <View style={styles.bar}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.bar}>
       <AppText size="detail" ink="secondary" style={styles.count}>
         {inventory.count(count)}
       </AppText>
@@ -38,19 +42,18 @@ export function SortBar({count, sort, onChange}: Props): ReactElement {
           </Touchable>
         ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACE.sm,
   },
-  count: {paddingLeft: SPACE.sm},
-  sorts: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1},
+  count: {paddingHorizontal: SPACE.sm},
+  sorts: {flexDirection: 'row'},
   choice: {justifyContent: 'center', paddingHorizontal: SPACE.sm},
 });

@@ -10,15 +10,20 @@ import type {TakeKind} from '../../../types/stock';
 import {TAKE_ICONS, TAKE_KINDS} from '../takeKinds';
 
 /** The buttons do not widen with the text. */
-const LARGEST_FONT_SCALE = 1.5;
+const LARGEST_FONT_SCALE = 2;
 
 interface Props {
+  /** A closed row has no buttons to draw, or for a keyboard to stop at. */
+  shown: boolean;
   onTake: (kind: TakeKind) => void;
 }
 
-export function SwipeButtons({onTake}: Props): ReactElement {
+export function SwipeButtons({shown, onTake}: Props): ReactElement | null {
   const styles = useStyles();
   const {take} = useText().item;
+  if (!shown) {
+    return null;
+  }
   return (
     <View style={styles.behind}>
       {TAKE_KINDS.map(kind => (
