@@ -15,3 +15,11 @@ export const MEASURES: ReadonlyMap<string, Measure> = new Map([
   ['ml', {base: 'ml', size: 1}],
   ['L', {base: 'ml', size: 1000}],
 ]);
+
+/** Counters of single pieces, which stand for each other. */
+export const PIECE_UNITS: readonly string[] =
+  '개 병 팩 캔 모 봉 봉지 통 알 마리 장 롤'.split(' ');
+
+/** Counters of many pieces, which are never a part of one. */
+export const BULK_UNITS: readonly string[] =
+  '판 박스 상자 묶음 세트 망 단 근 포대 자루'.split(' ');

@@ -1,0 +1,69 @@
+import type {Doubt, DraftCommand} from '../../../types/dialogue';
+import type {StockPlan} from '../../stock/stockPlan';
+import {add} from './add';
+import {edit} from './edit';
+import {findLots} from './findLots';
+import {move} from './move';
+import {declined, type Done, type Outcome, type Stop} from './outcome';
+import {recount} from './recount';
+import {nameDoubt} from './slots';
+import {take} from './take';
+
+export type Run =
+  | {kind: 'done'; outcomes: Done[]}
+  /** `index` is the command that stopped the rest. */
+  | (Stop & {index: number});
+
+/** One question at a time, and what the thing is before where it goes. */
+const LAST_ASKED: readonly Doubt[] = ['place', 'newPlace'];
+
+function runCommand(plan: StockPlan, command: DraftCommand): Outcome {
+  const {action, name, lotIds} = command;
+  const unnamed = lotIds && name === null ? null : nameDoubt(name);
+  if (unnamed && (action === 'add' || lotIds || name === null)) {
+    return unnamed;
+  }
+  if (action === 'add' || action === 'mention') {
+    return add(plan, command);
+  }
+  const lots = findLots(plan, command);
+  if (!Array.isArray(lots)) {
+    return lots;
+  }
+  switch (action) {
+    case 'use':
+    case 'discard':
+      return take(plan, command, lots, action);
+    case 'recount':
+      return recount(plan, command, lots);
+    case 'move':
+      return move(plan, command, lots);
+    case 'edit':
+      return edit(plan, command, lots);
+    case 'delete':
+      return declined('openToChange', lots);
+  }
+}
+
+/** Plans each command in turn. The plan is good only if all are done. */
+export function runCommands(
+  plan: StockPlan,
+  commands: readonly DraftCommand[],
+): Run {
+  const outcomes: Done[] = [];
+  let deferred: Run | undefined;
+  for (const [index, command] of commands.entries()) {
+    if (deferred && command.action !== 'add') {
+      break;
+    }
+    const outcome = runCommand(plan, command);
+    if (outcome.kind === 'done') {
+      outcomes.push(outcome);
+    } else if (outcome.kind === 'doubt' && LAST_ASKED.includes(outcome.doubt)) {
+      deferred ??= {...outcome, index};
+    } else {
+      return {...outcome, index};
+    }
+  }
+  return deferred ?? {kind: 'done', outcomes};
+}

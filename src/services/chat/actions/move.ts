@@ -1,0 +1,42 @@
+import type {DraftCommand} from '../../../types/dialogue';
+import type {StockPlan} from '../../stock/stockPlan';
+import type {Lots} from './findLots';
+import {declined, done, doubt, type Outcome} from './outcome';
+import {portionsFor} from './portions';
+import {dateFields, destinationOf} from './slots';
+
+export function move(
+  plan: StockPlan,
+  command: DraftCommand,
+  lots: Lots,
+): Outcome {
+  const {amount, date, everyLot} = command;
+  if (!amount && lots.length > 1 && !everyLot) {
+    return doubt('whichLot', lots);
+  }
+  const shares = portionsFor(plan, lots, {
+    ...command,
+    amount: amount ?? {kind: 'all'},
+  });
+  if (shares.kind === 'doubt') {
+    return shares;
+  }
+  if (date && !date.day) {
+    return doubt('date');
+  }
+  const placeId = destinationOf(plan, command);
+  if (typeof placeId !== 'string') {
+    return placeId;
+  }
+  if (lots.every(lot => lot.placeId === placeId)) {
+    return declined('noChange', lots);
+  }
+  return done(
+    shares.portions.map(({lot, quantity}) => {
+      const moved = plan.move(lot.id, placeId, quantity);
+      return date
+        ? plan.edit(moved.id, dateFields(date, moved.dateKind))
+        : moved;
+    }),
+  );
+}

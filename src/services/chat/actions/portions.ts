@@ -1,0 +1,194 @@
+import {MAX_QUANTITY} from '../../../constants/limits';
+import {
+  BULK_UNITS,
+  DEFAULT_UNIT,
+  MEASURES,
+  PIECE_UNITS,
+} from '../../../constants/units';
+import type {ExactAmount} from '../../../types/command';
+import type {DraftCommand} from '../../../types/dialogue';
+import type {Hundredths, Item} from '../../../types/stock';
+import type {StockPlan} from '../../stock/stockPlan';
+import type {Lots} from './findLots';
+import {doubt, type Doubtful} from './outcome';
+import {isSayable, ONE} from './slots';
+
+/** A part of one lot, in that lot's unit. */
+export interface Portion {
+  lot: Item;
+  quantity: Hundredths;
+}
+
+export interface Portions {
+  kind: 'portions';
+  portions: Portion[];
+  /** There was less than was asked for. */
+  fellShort: boolean;
+}
+
+/** A bare number this large, said of grams or millilitres, is in that unit. */
+const SMALLEST_BARE_MEASURE = 1000;
+
+/** How many of `unit` one of the lot's units is, or null if they do not compare. */
+export function ratio(lotUnit: string, unit: string): number | null {
+  const [ofLot, said] = [MEASURES.get(lotUnit), MEASURES.get(unit)];
+  if (ofLot && said) {
+    return ofLot.base === said.base ? ofLot.size / said.size : null;
+  }
+  const arePieces = PIECE_UNITS.includes(lotUnit) && PIECE_UNITS.includes(unit);
+  return lotUnit === unit || arePieces ? 1 : null;
+}
+
+export function totalIn(unit: string, lots: readonly Item[]): Hundredths {
+  return lots.reduce(
+    (sum, lot) => sum + lot.quantity * (ratio(lot.unit, unit) ?? 0),
+    0,
+  );
+}
+
+export function unitMeant({unit, quantity}: ExactAmount, lot: Item): string {
+  const isFine =
+    MEASURES.get(lot.unit)?.size === 1 && quantity >= SMALLEST_BARE_MEASURE;
+  return unit ?? (isFine ? lot.unit : DEFAULT_UNIT);
+}
+
+const isSamePiece = (a: string, b: string): boolean =>
+  a === b || a.startsWith(b) || b.startsWith(a);
+
+/** The lot that stops `wanted` of `unit` from being taken, if any. */
+export function blockingLot(
+  lots: Lots,
+  wanted: Hundredths,
+  unit: string,
+): Item | undefined {
+  if (totalIn(unit, lots) >= wanted) {
+    return undefined;
+  }
+  // Five 개 from two 봉 are dumplings, not bags.
+  return lots.find(
+    lot =>
+      ratio(lot.unit, unit) === null ||
+      !(MEASURES.has(unit) || isSamePiece(lot.unit, unit)),
+  );
+}
+
+/** Counts the lot in a smaller unit, or asks what it takes to. */
+export function openPack(
+  plan: StockPlan,
+  lot: Item,
+  unit: string,
+  packSize: ExactAmount | undefined,
+): Item | Doubtful {
+  if (MEASURES.has(lot.unit) || BULK_UNITS.includes(unit)) {
+    return doubt('amount', [lot], lot.unit);
+  }
+  const perPack =
+    packSize && packSize.quantity * (ratio(packSize.unit ?? unit, unit) ?? NaN);
+  const quantity = Math.round(((perPack ?? NaN) * lot.quantity) / ONE);
+  return isSayable(quantity)
+    ? plan.edit(lot.id, {quantity, unit})
+    : doubt('packSize', [lot], unit);
+}
+
+/** The portion in the lot's unit, or in g or ml when two decimals cannot hold it. */
+function portionOf(
+  plan: StockPlan,
+  lot: Item,
+  amount: number,
+  unit: string,
+): Portion | Doubtful {
+  const quantity = amount / (ratio(lot.unit, unit) ?? 1);
+  const measure = MEASURES.get(lot.unit);
+  if (!measure || Math.abs(quantity - Math.round(quantity)) < 1e-6) {
+    return {lot, quantity: Math.round(quantity)};
+  }
+  const fine = lot.quantity * measure.size;
+  return fine > MAX_QUANTITY
+    ? doubt('amount', [lot], lot.unit)
+    : {
+        lot: plan.edit(lot.id, {quantity: fine, unit: measure.base}),
+        quantity: Math.round(quantity * measure.size),
+      };
+}
+
+/** Takes from each lot in turn until `wanted` of `unit` is made up. */
+export function spread(
+  plan: StockPlan,
+  lots: readonly Item[],
+  wanted: number,
+  unit: string,
+): Portions | Doubtful {
+  const portions: Portion[] = [];
+  let left = wanted;
+  for (const lot of lots) {
+    const amount = Math.min(left, totalIn(unit, [lot]));
+    if (amount > 1e-6) {
+      const portion = portionOf(plan, lot, amount, unit);
+      if ('kind' in portion) {
+        return portion;
+      }
+      portions.push(portion);
+      left -= amount;
+    }
+  }
+  return {kind: 'portions', portions, fellShort: left > 1e-6};
+}
+
+function exactPortions(
+  plan: StockPlan,
+  lots: Lots,
+  amount: ExactAmount,
+  packSize?: ExactAmount,
+): Portions | Doubtful {
+  const unit = unitMeant(amount, lots[0]);
+  const blocking = blockingLot(lots, amount.quantity, unit);
+  const opened = blocking && openPack(plan, blocking, unit, packSize);
+  if (!opened) {
+    return spread(plan, lots, amount.quantity, unit);
+  }
+  if ('kind' in opened) {
+    return opened;
+  }
+  const [first = opened, ...rest] = lots.map(lot =>
+    lot.id === opened.id ? opened : lot,
+  );
+  return exactPortions(plan, [first, ...rest], amount, packSize);
+}
+
+/** Which parts of the lots a command's amount means. */
+export function portionsFor(
+  plan: StockPlan,
+  lots: Lots,
+  {amount, packSize}: DraftCommand,
+): Portions | Doubtful {
+  const [{unit}] = lots;
+  const unclear = doubt('amount', lots, unit);
+  switch (amount?.kind) {
+    case undefined:
+      return MEASURES.has(unit) ? unclear : spread(plan, lots, ONE, unit);
+    case 'all':
+      return {
+        kind: 'portions',
+        portions: lots.map(lot => ({lot, quantity: lot.quantity})),
+        fellShort: false,
+      };
+    case 'half': {
+      const half = totalIn(unit, lots) / 2;
+      const compares = lots.every(lot => ratio(lot.unit, unit) !== null);
+      return compares
+        ? spread(
+            plan,
+            lots,
+            MEASURES.get(unit)?.size === 1000 ? half : Math.round(half),
+            unit,
+          )
+        : unclear;
+    }
+    case 'vague':
+      return doubt('amount', lots, amount.unit ?? unit);
+    case 'exact':
+      return isSayable(amount.quantity)
+        ? exactPortions(plan, lots, amount, packSize)
+        : unclear;
+  }
+}

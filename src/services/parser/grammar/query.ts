@@ -1,0 +1,55 @@
+import type {Query} from '../reading';
+import {isCue, isVerb, type Source, type Token} from '../tokens';
+import {dropBackground} from './background';
+import type {Clause} from './clauses';
+import {isNotGoods, readNames} from './commands';
+import {isDateWord} from './deadlines';
+
+/** With no name given, any of these asks what should be eaten first. */
+function speaksOfDates(token: Token): boolean {
+  const isDuty =
+    token.kind === 'verb' &&
+    /^(?:plan|question|unsure)$/.test(token.mood) &&
+    isVerb(token, 'use');
+  const isDeadline = token.kind === 'date' && token.shape === 'deadline';
+  return (
+    isDuty ||
+    isDeadline ||
+    isDateWord(token) ||
+    isVerb(token, 'spoil', 'discard')
+  );
+}
+
+/** `scanned` is the whole message, before any of its words were set aside. */
+export function readQuery(
+  source: Source,
+  clauses: Clause[],
+  scanned: Token[],
+): Query {
+  const said = clauses.flatMap(({tokens, verb}) =>
+    verb ? [...tokens, verb] : tokens,
+  );
+  const {tokens} = dropBackground(
+    readNames(source, said, {action: 'query', buysOnly: false}),
+  );
+  const found = tokens.flatMap(token =>
+    token.kind === 'name' &&
+    (token.inStock || !(token.slight || isNotGoods(token.name)))
+      ? [token]
+      : [],
+  );
+  const stocked = found.filter(({inStock}) => inStock);
+  const isListed =
+    found.some(({particle}) => particle === 'join') ||
+    tokens.some(({kind}) => kind === 'mark');
+  const hasUrgentCue = scanned.some(token => isCue(token, 'urgent'));
+  const names = (
+    hasUrgentCue || (stocked.length > 0 && !isListed) ? stocked : found
+  ).map(({name}) => name);
+  const place = tokens.find(token => token.kind === 'place');
+  return {
+    names,
+    place: place?.place ?? null,
+    urgent: hasUrgentCue || (names.length === 0 && scanned.some(speaksOfDates)),
+  };
+}

@@ -1,0 +1,167 @@
+import type {Command} from '../../types/command';
+import {normalizeName} from '../../utils/names';
+import {settleAsides} from './grammar/asides';
+import {
+  type Clause,
+  hasContent,
+  hasWords,
+  isTalk,
+  readClauses,
+} from './grammar/clauses';
+import {isNotGoods, readCommands, readNames} from './grammar/commands';
+import {readOpening} from './grammar/corrections';
+import {settleDates} from './grammar/deadlines';
+import {readQuery} from './grammar/query';
+import {groupStatements} from './grammar/statements';
+import type {ParseContext, Reading} from './reading';
+import {scan} from './scan';
+import {sourceOf} from './source';
+import {isVerb, particleOf, type Source, type Span, type Token} from './tokens';
+
+function spanOf({tokens, verb}: Clause): Span {
+  const said = [
+    ...tokens.filter(({kind}) => kind !== 'mark'),
+    ...(verb ? [verb] : []),
+  ];
+  return {start: said[0]?.start ?? 0, end: said[said.length - 1]?.end ?? 0};
+}
+
+/** Talk beside a command is harmless unless it could be taking the command back. */
+function castsDoubt(
+  clause: Clause,
+  isAfter: boolean,
+  clauses: Clause[],
+): boolean {
+  const {stance, verb, tokens} = clause;
+  const counts = tokens.some(
+    it => it.kind === 'amount' && it.amount.kind === 'exact',
+  );
+  switch (stance) {
+    case 'unreal': {
+      const repeats = clauses.some(
+        it => !isTalk(it.stance) && it.verb?.sense === verb?.sense,
+      );
+      return (
+        isAfter &&
+        (!verb ||
+          (repeats && verb.mood === 'negation' && !hasWords(tokens)) ||
+          (verb.mood !== 'plan' &&
+            verb.mood !== 'negation' &&
+            !hasContent(tokens)))
+      );
+    }
+    case 'remark':
+      return counts;
+    case 'unknown':
+    case 'undo':
+      return true;
+    default:
+      return false;
+  }
+}
+
+/** `사과 2개 먹고 1개 버렸어`: a later verb with no name means the same thing. */
+function carryNames(commands: Command[]): Command[] {
+  let previous: Command | undefined;
+  return commands.map(command => {
+    const inherits =
+      command.name === null &&
+      previous !== undefined &&
+      previous.action !== command.action;
+    const isOpen =
+      inherits && command.amount === null && command.action === 'discard';
+    previous = inherits
+      ? {
+          ...command,
+          name: previous?.name ?? null,
+          amount: isOpen ? {kind: 'vague', unit: null} : command.amount,
+        }
+      : command;
+    return previous;
+  });
+}
+
+function firstName(source: Source, tokens: Token[]): string | null {
+  const found = readNames(source, tokens, {
+    action: 'use',
+    buysOnly: false,
+  }).find(it => it.kind === 'name');
+  return found?.name ?? null;
+}
+
+/** Reads one Korean message. It never throws, and never guesses at a write. */
+export function parseMessage(message: string, context: ParseContext): Reading {
+  const source = sourceOf(message, context);
+  const scanned = scan(source);
+  const {tokens, signal, rejectedName, denies, ...opening} = readOpening(
+    source,
+    scanned,
+  );
+  const clauses = readClauses(
+    settleAsides(source, settleDates(source, tokens)),
+  );
+  const has = (stance: Clause['stance']): boolean =>
+    clauses.some(it => it.stance === stance);
+  const reading: Reading = {
+    commands: [],
+    query: null,
+    signal,
+    correcting:
+      opening.correcting ||
+      tokens.some(it => particleOf(it) === 'copula' || particleOf(it) === 'to'),
+    rejectedName,
+    unreal: has('unreal') || has('query') || denies,
+    unread: [],
+  };
+
+  const undo = clauses.find(
+    ({stance, tokens: said}) =>
+      stance === 'undo' || (stance === 'delete' && !hasWords(said)),
+  );
+  if (
+    undo &&
+    clauses.every(
+      it => it === undo || !hasContent(it.tokens) || it.verb === null,
+    )
+  ) {
+    return {
+      ...reading,
+      signal: {kind: 'undo'},
+      rejectedName: firstName(source, undo.tokens),
+    };
+  }
+
+  const statements = groupStatements(clauses);
+  const read = statements.map(statement => readCommands(source, statement));
+  const isVerbless = statements.every(({action}) => action === 'mention');
+  if (has('query') && isVerbless) {
+    return {...reading, query: readQuery(source, clauses, scanned)};
+  }
+  const isComplete = read.some(({commands}) =>
+    commands.some(it => it.name && it.amount && it.place),
+  );
+  const commands =
+    isVerbless && !isComplete && clauses.some(({stance}) => isTalk(stance))
+      ? []
+      : carryNames(read.flatMap(it => it.commands)).filter(
+          ({name, amount}) =>
+            !name ||
+            context.stockNames.has(normalizeName(name)) ||
+            !isNotGoods(name) ||
+            (amount?.kind === 'exact' && name.includes(' ')),
+        );
+  const firstCommand = clauses.indexOf(statements[0]?.clauses[0] as Clause);
+  const doubts = clauses.filter((clause, index) =>
+    commands.length > 0
+      ? castsDoubt(clause, index > firstCommand, clauses)
+      : clause.stance === 'unknown' || isVerb(clause.verb ?? undefined, 'do'),
+  );
+  const unread = [...read.flatMap(it => it.unread), ...doubts.map(spanOf)].map(
+    ({start, end}) => source.typed.slice(start, end),
+  );
+  return {
+    ...reading,
+    commands,
+    unread: denies && commands.length > 0 ? [source.typed] : unread,
+  };
+}

@@ -1,0 +1,225 @@
+import {MAX_NAME_LENGTH} from '../../../constants/limits';
+import {endsInSyllable, finalOf} from '../hangul';
+import {
+  asAside,
+  type Candidate,
+  type Grip,
+  type MarkToken,
+  phrase,
+  type Source,
+  type Token,
+  type WordToken,
+} from '../tokens';
+import {entriesOf, SuffixList} from '../wordList';
+import {type Cue, CUES, NOUN_CUES, PRONOUNS} from '../words/cues';
+import {PREDICATE_ENDINGS} from '../words/endings';
+import {DESCRIBING, LOOKALIKE_ENDINGS, SHORT_GOODS} from '../words/nouns';
+import {ORDINALS} from '../words/numerals';
+import {AFTER_CONSONANT, AFTER_VOWEL, OPEN_PARTICLES} from '../words/particles';
+import {withParticles} from './particle';
+
+const PREDICATES = new SuffixList(entriesOf(PREDICATE_ENDINGS));
+const MARKS: Partial<Record<string, MarkToken['mark']>> = {
+  ',': 'comma',
+  ';': 'comma',
+  '、': 'comma',
+  '\n': 'line',
+  '.': 'stop',
+  '!': 'stop',
+  '?': 'question',
+};
+const CLEAR_CUES = /^(?:sellBy|useBy|madeOn|where|howMuch|urgent|instead)$/;
+
+export const PUNCTUATION = /[\n,;、.!?~:/()[\]{}<>"'“”‘’+&*=|_·•-]/;
+
+export function readMark({text}: Source, start: number): Candidate[] {
+  const letter = text.charAt(start);
+  if (!PUNCTUATION.test(letter)) {
+    return [];
+  }
+  const mark = MARKS[letter] ?? 'sign';
+  return [
+    {token: {kind: 'mark', start, end: start + 1, mark}, left: 2, right: 2},
+  ];
+}
+
+function cueGrip({cramped}: Source, cue: Cue, length: number): Grip {
+  const isClear = CLEAR_CUES.test(cue) && length > 2;
+  const isCramped =
+    cramped &&
+    length > 1 &&
+    /^(?:when|and|where|what|instead|checkBy)$/.test(cue);
+  if (isClear || isCramped || (length > 1 && /^(?:where|instead)$/.test(cue))) {
+    return 2;
+  }
+  return length > 1 || cue === 'what' ? 1 : 0;
+}
+
+export function readCues(source: Source, start: number): Candidate[] {
+  const {text} = source;
+  const cues = CUES.allAt(text, start).flatMap(({end, value: cue}) => {
+    const letters = text.slice(start, end);
+    const grip = /[a-z]/.test(letters) ? 0 : cueGrip(source, cue, end - start);
+    const candidate: Candidate = {
+      token: {kind: 'cue', ...phrase(start, end), cue},
+      left: grip,
+      right: grip,
+    };
+    const isNoun =
+      NOUN_CUES.includes(cue) && (cue !== 'soft' || letters.length > 1);
+    if (!isNoun && !PRONOUNS.test(letters)) {
+      return [candidate];
+    }
+    // 아침에주스 is one name, unless nothing in the message is spaced.
+    return withParticles(source, candidate).map(it =>
+      it === candidate || grip === 2
+        ? it
+        : ({
+            ...it,
+            right: source.cramped && end - start > 1 ? 2 : 1,
+          } as Candidate),
+    );
+  });
+  const picks = (source.asking ? ORDINALS.allAt(text, start) : []).flatMap(
+    ({end, value: index}) =>
+      withParticles(source, {
+        token: {kind: 'pick', ...phrase(start, end), index},
+        left: 0,
+        right: 2,
+      }),
+  );
+  return [...picks, ...cues];
+}
+
+/** Names in stock are kept whole, whatever they hold. */
+export function readStockNames(source: Source, start: number): Candidate[] {
+  const {text, typed, stockNames} = source;
+  const found: Candidate[] = [];
+  let name = '';
+  for (
+    let at = start;
+    at < text.length && name.length < MAX_NAME_LENGTH;
+    at++
+  ) {
+    if (text.charAt(at) !== ' ') {
+      name += typed.charAt(at).toLowerCase();
+      if (stockNames.has(name)) {
+        const token: WordToken = {
+          kind: 'word',
+          ...phrase(start, at + 1),
+          inStock: true,
+        };
+        found.push(
+          ...withParticles(source, {token, left: 1, right: 1}).map(
+            (it): Candidate => (source.cramped ? it : {...it, right: 1}),
+          ),
+        );
+      }
+    }
+  }
+  return found;
+}
+
+/** Whether `particle` can follow `stem`, by the sound rules and known nouns. */
+function fits(stem: string, particle: string): boolean {
+  if (stem === '' || LOOKALIKE_ENDINGS.of(stem + particle.charAt(0))) {
+    return false;
+  }
+  if (!endsInSyllable(stem)) {
+    return true;
+  }
+  const final = finalOf(stem);
+  if (
+    stem.length === 1 &&
+    !SHORT_GOODS.has(stem) &&
+    !/^[을를에으]/.test(particle)
+  ) {
+    return false;
+  }
+  return final
+    ? !AFTER_VOWEL.test(particle) ||
+        (final === 'ㄹ' && particle.startsWith('로'))
+    : !AFTER_CONSONANT.test(particle);
+}
+
+function splitParticle(letters: string, start: number): WordToken {
+  const end = start + letters.length;
+  // 떡볶이랑 fails as 떡볶 + 이랑, and is then tried as 떡볶이 + 랑.
+  for (let tail = letters; ;) {
+    const found = OPEN_PARTICLES.of(tail);
+    if (!found) {
+      return {kind: 'word', ...phrase(start, end)};
+    }
+    const particle = letters.slice(-found.length);
+    if (fits(letters.slice(0, -found.length), particle)) {
+      return {
+        kind: 'word',
+        start,
+        end,
+        stemEnd: end - found.length,
+        particle: found.value,
+      };
+    }
+    tail = particle.slice(1);
+  }
+}
+
+const hasPastTense = (letters: string): boolean =>
+  letters
+    .split('')
+    .some(letter => finalOf(letter) === 'ㅆ' && letter !== '있') ||
+  (/[었았엇앗햇겟됏]./.test(letters) && !letters.startsWith('햇'));
+
+/** Tells from its shape what a word in no list is: a noun, or some other verb. */
+function readUnknownWord(letters: string, start: number): Token {
+  const end = start + letters.length;
+  const word = splitParticle(letters, start);
+  const ending = LOOKALIKE_ENDINGS.of(letters)
+    ? undefined
+    : PREDICATES.of(letters);
+  const past = hasPastTense(letters);
+  const isNoun =
+    word.particle &&
+    end - word.stemEnd >= (ending?.length ?? 0) &&
+    !/^(?:polite|topic|join)$/.test(word.particle);
+  if (ending?.value === 'reason' && !isNoun) {
+    return asAside(word, 'reason');
+  }
+  if (letters.endsWith('던')) {
+    return past || letters.length > 2 ? asAside(word, 'origin') : word;
+  }
+  if (past ? !isNoun : ending && !isNoun) {
+    const mood = past ? 'done' : 'present';
+    return {
+      kind: 'verb',
+      start,
+      end,
+      sense: 'other',
+      mood,
+      past,
+      compound: false,
+      nominal: false,
+      wholly: false,
+    };
+  }
+  return DESCRIBING.test(letters) ? {...word, describes: true} : word;
+}
+
+/** 우유랑계란: with no spaces, "and" can hide inside a run of letters. */
+export function readUnknown(
+  {text, cramped}: Source,
+  start: number,
+  end: number,
+): Token[] {
+  const tokens: Token[] = [];
+  let from = start;
+  for (let at = start + 2; cramped && at < end; at++) {
+    const joins = text.charAt(at - 1) === '랑' || text.endsWith('하고', at);
+    const word = joins ? splitParticle(text.slice(from, at), from) : null;
+    if (word?.particle === 'join') {
+      tokens.push(word);
+      from = at;
+    }
+  }
+  return [...tokens, readUnknownWord(text.slice(from, end), from)];
+}
