@@ -33,7 +33,7 @@ const en = {
     newPlace: (place: string) =>
       `There is no place called “${place}” yet. Create it?`,
     unread: (words: string) =>
-      `I didn't understand “${words}”. Save this without it?`,
+      `I'm not sure about “${words}”. Save it like this?`,
     replaces: (names: string) => `I dropped the unsaved ${names}.`,
     stillOpen: 'My earlier question is still open.',
     unnamed: 'item',
@@ -112,7 +112,7 @@ const ko: typeof en = {
     whichPlace: name => `어디에 있는 ${name}인가요?`,
     whichLot: '어느 것인가요?',
     newPlace: place => `“${place}” 장소는 아직 없어요. 새로 만들까요?`,
-    unread: words => `“${words}” 부분은 이해하지 못했어요. 이대로 저장할까요?`,
+    unread: words => `“${words}” 부분이 확실하지 않아요. 이대로 저장할까요?`,
     replaces: names => `앞서 말한 ${josa(names, '은/는')} 저장하지 않았어요.`,
     stillOpen: '앞의 질문은 아직 답을 기다리고 있어요.',
     unnamed: '품목',

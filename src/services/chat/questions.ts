@@ -30,31 +30,31 @@ function wording(
   command: DraftCommand,
   text: InterfaceText,
 ): string {
-  const {ask} = text.replies;
-  const name = command.name ?? lots[0]?.name ?? ask.unnamed;
+  const words = text.replies.ask;
+  const name = command.name ?? lots[0]?.name ?? words.unnamed;
   switch (doubt) {
     case 'amount': {
       const question =
         unit && MEASURES.has(unit)
-          ? ask.amountIn(name, unit)
-          : ask.amount(name);
+          ? words.amountIn(name, unit)
+          : words.amount(name);
       return command.amount?.kind === 'exact' && lots.length === 0
-        ? `${question} ${ask.amountRange}`
+        ? `${question} ${words.amountRange}`
         : question;
     }
     case 'packSize':
-      return ask.packSize(name, lots[0]?.unit ?? '', unit ?? '');
+      return words.packSize(name, lots[0]?.unit ?? '', unit ?? '');
     case 'date':
-      return ask.date(command.date?.text ?? '');
+      return words.date(command.date?.text ?? '');
     case 'nearName':
     case 'whichPlace':
-      return ask[doubt](name);
+      return words[doubt](name);
     case 'newPlace':
-      return ask.newPlace(command.place?.name ?? '');
+      return words.newPlace(command.place?.name ?? '');
     case 'unread':
-      return ask.unread(draft.unread.join(', '));
+      return words.unread(draft.unread.join(', '));
     default:
-      return ask[doubt];
+      return words[doubt];
   }
 }
 

@@ -11,6 +11,8 @@ import {
 import {isNotGoods, readCommands, readNames} from './grammar/commands';
 import {readOpening} from './grammar/corrections';
 import {settleDates} from './grammar/deadlines';
+import {dropChatter} from './grammar/chatter';
+import {reclaimNamePieces} from './grammar/namePieces';
 import {readQuery} from './grammar/query';
 import {groupStatements} from './grammar/statements';
 import type {ParseContext, Reading} from './reading';
@@ -53,6 +55,7 @@ function castsDoubt(
     case 'remark':
       return counts;
     case 'unknown':
+      return isAfter || hasContent(tokens);
     case 'undo':
       return true;
     default:
@@ -81,6 +84,21 @@ function carryNames(commands: Command[]): Command[] {
   });
 }
 
+/** `돈 다 썼어` and `냉장고 소리 최악` have the shape of commands, and are none. */
+function isAboutGoods(
+  {action, name, amount}: Command,
+  {stockNames}: ParseContext,
+): boolean {
+  if (!name || stockNames.has(normalizeName(name))) {
+    return true;
+  }
+  const words = name.split(' ');
+  if (amount?.kind === 'exact' && words.length > 1) {
+    return true;
+  }
+  return action === 'mention' ? !words.some(isNotGoods) : !isNotGoods(name);
+}
+
 function firstName(source: Source, tokens: Token[]): string | null {
   const found = readNames(source, tokens, {
     action: 'use',
@@ -95,9 +113,10 @@ export function parseMessage(message: string, context: ParseContext): Reading {
   const scanned = scan(source);
   const {tokens, signal, rejectedName, denies, ...opening} = readOpening(
     source,
-    scanned,
+    dropChatter(source, reclaimNamePieces(source, scanned)),
   );
   const clauses = readClauses(
+    source,
     settleAsides(source, settleDates(source, tokens)),
   );
   const has = (stance: Clause['stance']): boolean =>
@@ -143,12 +162,8 @@ export function parseMessage(message: string, context: ParseContext): Reading {
   const commands =
     isVerbless && !isComplete && clauses.some(({stance}) => isTalk(stance))
       ? []
-      : carryNames(read.flatMap(it => it.commands)).filter(
-          ({name, amount}) =>
-            !name ||
-            context.stockNames.has(normalizeName(name)) ||
-            !isNotGoods(name) ||
-            (amount?.kind === 'exact' && name.includes(' ')),
+      : carryNames(read.flatMap(it => it.commands)).filter(command =>
+          isAboutGoods(command, context),
         );
   const firstCommand = clauses.indexOf(statements[0]?.clauses[0] as Clause);
   const doubts = clauses.filter((clause, index) =>

@@ -17,7 +17,7 @@ function isUnreal({text}: Source, tokens: Token[]): boolean {
     tokens.some(
       token =>
         isMark(token, 'question') ||
-        isCue(token, 'where', 'what', 'howMuch', 'suppose'),
+        isCue(token, 'where', 'what', 'howMuch', 'why', 'suppose'),
     ) ||
     /(?:^| )[안못] ?[가-힣]*[았었했]|(?:^| )[안못] /.test(text) ||
     verbs.some(({start, end}) => UNREAL_WORDS.test(text.slice(start, end)))

@@ -3,7 +3,7 @@ import {readDates} from './readers/date';
 import {placeReader} from './readers/place';
 import {readVerbs} from './readers/verb';
 import {
-  PUNCTUATION,
+  isPunctuation,
   readCues,
   readMark,
   readStockNames,
@@ -28,11 +28,26 @@ type Arrivals = (Path | undefined)[];
 const IN_WORD = 3;
 const LETTER_COST = 10;
 const TOKEN_COST = 2;
+const OTHER_VERB_COST = 0.5;
+const PARTICLE_LETTER_COST = 0.01;
 /** Settles ties: 말고 is "not" before it is a verb, and no item hides the fridge. */
 const SURCHARGES: Partial<Record<Token['kind'], number>> = {
   verb: 0.5,
   word: 0.25,
 };
+
+/** 봉지요 is 봉지 + 요 before it is 봉 + 지요. */
+function costOf(token: Token): number {
+  const particle = 'stemEnd' in token ? token.end - token.stemEnd : 0;
+  const strays =
+    token.kind === 'verb' && token.sense === 'other' ? OTHER_VERB_COST : 0;
+  return (
+    TOKEN_COST +
+    strays +
+    (SURCHARGES[token.kind] ?? 0) +
+    particle * PARTICLE_LETTER_COST
+  );
+}
 
 /** A token typed with a space inside was not run together with a name. */
 function gripsOf(
@@ -121,11 +136,11 @@ export function scan(source: Source): Token[] {
         state => (state % IN_WORD) + left >= 2,
       );
       if (previous) {
-        const cost = previous.cost + TOKEN_COST + (SURCHARGES[token.kind] ?? 0);
+        const cost = previous.cost + costOf(token);
         arrive(right, {cost, previous, token, start, end: token.end});
       }
     }
-    if (!PUNCTUATION.test(text.charAt(start))) {
+    if (!isPunctuation(text, start)) {
       const [opened, word] = [arrivals[2], arrivals[IN_WORD]];
       if (word) {
         arrive(IN_WORD, {

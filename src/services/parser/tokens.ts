@@ -41,16 +41,14 @@ export interface NameToken extends Phrase {
   inStock: boolean;
   /** Only words that may be no thing at all: 하루, 우리. */
   slight: boolean;
-  /** Ends as an adjective does, and may run on: 든든한 한 그릇. */
-  describes: boolean;
 }
 
 export interface AmountToken extends Phrase {
   kind: 'amount';
   amount: Amount;
   inDigits: boolean;
-  /** 씩 is for each item, and 짜리 or 개입 a pack's size. 좀 may be only "please". */
-  role: 'each' | 'size' | 'please' | null;
+  /** 씩 is for each item, and 짜리 or 개입 a pack's size. 좀 may be only "please", and 몇 a question. */
+  role: 'each' | 'size' | 'please' | 'asks' | null;
 }
 
 export interface DateToken extends Phrase {
@@ -75,6 +73,8 @@ export interface VerbToken extends Span {
   past: boolean;
   /** Carries a helper verb: 넣어둔, 사온. */
   compound: boolean;
+  /** In no list, and told from its ending alone. */
+  guessed?: boolean;
   /** A noun used as a verb: 폐기. */
   nominal: boolean;
   /** With 다 typed onto it: 다먹었어. */

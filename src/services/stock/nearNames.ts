@@ -14,13 +14,13 @@ function spellingsOf(name: string): string[] {
   return [...new Set([name, ...swapped])];
 }
 
-/** One letter of the keyboard wrong, missing or extra, as 게란 for 계란. */
+/** One key wrong, missing or extra, as 게란 for 계란, or two in a longer name. */
 function isTypo(typed: string, name: string): boolean {
   return (
     Math.min(typed.length, name.length) >= 2 &&
     Math.abs(typed.length - name.length) <= 1 &&
     distance(typed, name) <= 2 &&
-    distance(disassemble(typed), disassemble(name)) <= 1
+    distance(disassemble(typed), disassemble(name)) <= (name.length > 2 ? 2 : 1)
   );
 }
 

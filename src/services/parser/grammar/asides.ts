@@ -112,7 +112,8 @@ function settleModifier(
         ? aside
         : {...asWord(verb), describes: true, optional: true};
     case 'prepare':
-      return compound ||
+      return (compound &&
+        (afterAside || !source.text.endsWith('온', verb.end))) ||
         isHabit ||
         (previous?.kind === 'aside' && previous.about === 'who')
         ? aside
@@ -178,7 +179,8 @@ function settleVerb(
   const isBackground =
     !canWrite(verb) && !isVerb(verb, 'undo', 'delete', 'show');
   const isStatement =
-    /^(?:done|present|bare)$/.test(mood) && !isVerb(verb, 'remain', 'exist');
+    /^(?:done|present|bare|hearsay)$/.test(mood) &&
+    !isVerb(verb, 'remain', 'exist');
   if (
     mood === 'reason' ||
     (sense === 'runOut' && mood === 'link' && !verb.past && writeFollows)
@@ -202,6 +204,8 @@ function settleCue(
   switch (cue) {
     case 'when':
       return asAside(token, 'when');
+    case 'while':
+      return asAside(token, 'reason');
     case 'person':
       return !particle &&
         (beforeWord || next?.kind === 'amount') &&

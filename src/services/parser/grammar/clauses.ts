@@ -4,6 +4,7 @@ import {
   isMark,
   isVerb,
   particleOf,
+  type Source,
   type Token,
   type VerbToken,
 } from '../tokens';
@@ -144,7 +145,8 @@ function verblessStance({tokens, asked}: Piece): Clause['stance'] {
     .filter(it => it.kind !== 'mark' && !isCue(it, 'filler'))
     .pop();
   const particles = tokens.map(particleOf);
-  if (asked || particles.includes('asking')) {
+  const asksCount = last?.kind === 'amount' && last.role === 'asks';
+  if (asked || asksCount || particles.includes('asking')) {
     return 'query';
   }
   if (
@@ -210,12 +212,16 @@ function senseStance(
   }
 }
 
-function stanceOf(piece: Piece, next: Clause | undefined): Clause['stance'] {
+function stanceOf(
+  piece: Piece,
+  next: Clause | undefined,
+  {asking, text}: Source,
+): Clause['stance'] {
   const {verb, tokens, asked} = piece;
   if (asksAboutStock(piece)) {
     return 'query';
   }
-  if (tokens.some(it => isCue(it, 'suppose', 'except'))) {
+  if (tokens.some(it => isCue(it, 'suppose', 'why', 'except'))) {
     return 'unreal';
   }
   if (!verb) {
@@ -232,6 +238,14 @@ function stanceOf(piece: Piece, next: Clause | undefined): Clause['stance'] {
   switch (mood) {
     case 'done':
       return stance;
+    case 'plan':
+      // Asked where, `실온에 둘게` is an answer.
+      return asking === 'place' &&
+        sense === 'put' &&
+        !hasWords(tokens) &&
+        /[게께]요?$/.test(text.slice(verb.start, verb.end))
+        ? stance
+        : 'unreal';
     case 'negation':
       return sense === 'remain' &&
         tokens.some(it => particleOf(it) === 'butFor')
@@ -278,11 +292,11 @@ function stanceOf(piece: Piece, next: Clause | undefined): Clause['stance'] {
 }
 
 /** Cuts the tokens at each verb, and says what each clause does. */
-export function readClauses(tokens: Token[]): Clause[] {
+export function readClauses(source: Source, tokens: Token[]): Clause[] {
   const clauses: Clause[] = [];
   // A linking verb takes its tense from the next, so they are read from the end.
   for (const piece of splitAtVerbs(tokens).reverse()) {
-    const stance = stanceOf(piece, clauses[clauses.length - 1]);
+    const stance = stanceOf(piece, clauses[clauses.length - 1], source);
     clauses.push({stance, verb: piece.verb, tokens: piece.tokens});
   }
   return clauses.reverse();

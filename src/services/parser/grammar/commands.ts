@@ -6,6 +6,7 @@ import type {
 } from '../../../types/command';
 import {normalizeName} from '../../../utils/names';
 import {isCue, isVerb, type Source, type Span, type Token} from '../tokens';
+import {isGoods} from '../words/goods';
 import {NOT_GOODS} from '../words/nouns';
 import {dropBackground} from './background';
 import type {Clause} from './clauses';
@@ -173,6 +174,31 @@ function isStray(entry: Entry, index: number, entries: Entry[]): boolean {
       );
 }
 
+/** With no verb and no amount, `냉장고 필터 교체` is as likely a phrase as an add. */
+function isBarePhrase(
+  {action}: Statement,
+  {name, amounts, dates, place}: Entry,
+): boolean {
+  if (
+    action !== 'mention' ||
+    !name ||
+    !place ||
+    amounts.length > 0 ||
+    dates.length > 0
+  ) {
+    return false;
+  }
+  const isKnown = name.inStock || isGoods(name.name);
+  return (
+    !isKnown &&
+    ((place.start < name.start && !place.particle) ||
+      name.name
+        .split(' ')
+        .slice(0, -1)
+        .some(word => /.[이가을를은는]$/.test(word)))
+  );
+}
+
 function actionOf(
   {action, clauses}: Statement,
   {name, from, place, amounts}: Entry,
@@ -296,6 +322,7 @@ export function readCommands(source: Source, statement: Statement): Commands {
     // A place that is the subject or object is what the sentence is about.
     const isTopic = /^(?:subject|object)$/.test(entry.place?.particle ?? '');
     unread.push(
+      ...(entry.name && isBarePhrase(statement, entry) ? [entry.name] : []),
       ...(isRepeat ? entry.amounts : []),
       ...(isTopic && entry.place ? [entry.place] : []),
     );

@@ -96,7 +96,9 @@ function applyDateWords(source: Source, tokens: Token[]): Token[] {
       next?.kind === 'verb' ||
       next?.kind === 'aside' ||
       isCue(next, 'none', 'urgent', 'howMuch');
-    if (date) {
+    if (token.particle === 'because') {
+      result.push(asAside(token, 'reason'));
+    } else if (date) {
       result.push({...labelled(date, token), start: token.start});
       index = ahead;
     } else if (previous?.kind === 'date') {

@@ -183,7 +183,8 @@ export function readEntries(tokens: Token[]): Listing {
       token.kind === 'verb' ||
       isMark(token, 'comma', 'line', 'stop')
     ) {
-      clause += token.kind === 'verb' ? 1 : 0;
+      // A verb said first, as in `냉장고에 넣어줘 우유`, does not part place from item.
+      clause += token.kind === 'verb' && entries.some(({name}) => name) ? 1 : 0;
       segment++;
       link =
         token.kind === 'verb' || link === 'verb' ? 'verb' : (link ?? 'break');
@@ -199,10 +200,7 @@ export function readEntries(tokens: Token[]): Listing {
     begin();
   }
   entries[entries.length - 1]?.dates.push(...heldDates);
-  // A verb said first, as in `넣어줘 냉장고에 우유`, does not part place from item.
-  if (entries.length === 1) {
-    [...entries, ...places].forEach(it => (it.clause = 0));
-  }
+
   const isSource = ({token}: Said<PlaceToken>): boolean =>
     token.particle === 'from';
   return {

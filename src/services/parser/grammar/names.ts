@@ -11,7 +11,9 @@ import {
   type Token,
   type WordToken,
 } from '../tokens';
-import {NOT_GOODS, OCCASIONS} from '../words/nouns';
+import {PERSON_ENDINGS} from '../words/cues';
+import {isGoods} from '../words/goods';
+import {LOOKALIKE_ENDINGS, NOT_GOODS, OCCASIONS} from '../words/nouns';
 import {unreadableDate} from './deadlines';
 
 export interface Scene {
@@ -60,7 +62,6 @@ export function nameBetween(
     name,
     inStock,
     slight: false,
-    describes: false,
   };
 }
 
@@ -102,6 +103,7 @@ function settleWord(
   const word = tokens[index] as WordToken;
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   const stem = stemOf(source, word);
+  const isKnown = word.inStock === true || isGoods(stem);
   const isOccasion = OCCASIONS.of(stem) !== undefined || NOT_GOODS.has(stem);
   const asideAfter = (about: 'origin' | 'manner'): Token[] =>
     word.inStock
@@ -110,10 +112,20 @@ function settleWord(
   if (
     word.particle &&
     word.particle !== 'join' &&
+    !PERSON_ENDINGS.of(stem) &&
     leadsOn(tokens, index) &&
     (word.particle !== 'from' || word.inStock)
   ) {
     return [whole(word)];
+  }
+  if (
+    !word.inStock &&
+    /^(?:subject|topic|join|also)$/.test(word.particle ?? '') &&
+    PERSON_ENDINGS.of(stem) &&
+    !LOOKALIKE_ENDINGS.of(stem) &&
+    !isGoods(stem.replace(/들$/, ''))
+  ) {
+    return [asAside(word, 'who')];
   }
   switch (word.particle) {
     case 'from':
@@ -144,18 +156,37 @@ function settleWord(
         ? asideAfter('manner')
         : [whole(word)];
     case 'subject':
-      return word.inStock ||
-        !isAdding(scene) ||
+      return isKnown ||
+        scene.action === 'query' ||
         next?.kind === 'aside' ||
         source.text.endsWith('가', word.end)
         ? [word]
         : [whole(word)];
-    case 'join':
-      return /[와과]$/.test(source.text.slice(word.start, word.end)) &&
-        !word.inStock &&
-        (!next || next.kind === 'amount' || next.kind === 'place')
+    case 'object':
+      return next?.kind === 'word' && !next.particle && !isKnown
         ? [whole(word)]
         : [word];
+    case 'join': {
+      // 운동하고, 야근하고 와서: here 하고 is a verb.
+      const isVerb =
+        !isKnown &&
+        source.text.startsWith('하', word.stemEnd) &&
+        (!isAdding(scene) || isOccasion || next?.kind === 'aside');
+      if (isVerb) {
+        return [asAside(word, 'reason')];
+      }
+      // 수정과 2병, 바람과 함께.
+      const joinsNothing =
+        !next ||
+        next.kind === 'amount' ||
+        next.kind === 'place' ||
+        (next.kind === 'cue' && isCue(next, 'filler'));
+      return /[와과]/.test(source.text.charAt(word.stemEnd)) &&
+        !isKnown &&
+        joinsNothing
+        ? [whole(word)]
+        : [word];
+    }
     default:
       return [word];
   }
@@ -242,11 +273,10 @@ export function gatherNames(
     const [first, last] = [words[0], words[words.length - 1]];
     if (first && last) {
       const slight = words.every(it => it.optional);
-      const describes = last.describes === true && !last.particle;
+
       result.push({
         ...nameBetween(source, first.start, last),
         slight,
-        describes,
       });
     }
     run = [];

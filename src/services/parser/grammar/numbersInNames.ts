@@ -7,6 +7,7 @@ import {
   type Token,
 } from '../tokens';
 import {CONTENT_COUNTERS, LEADING_COUNTERS} from '../words/counters';
+import {isGoods} from '../words/goods';
 import {NUMBERED_STEMS, PACKAGING, VARIETIES} from '../words/nouns';
 import {asDate} from './deadlines';
 import {nameBetween} from './names';
@@ -29,6 +30,9 @@ const isLarge = ({amount}: AmountToken): boolean =>
 const isNumber = (token: Token | undefined): token is AmountToken =>
   token?.kind === 'amount' &&
   (token.amount.kind === 'exact' || unitOf(token) !== null);
+
+const isFinished = ({name, inStock}: NameToken): boolean =>
+  inStock || isGoods(name);
 
 /** The amount that follows a name, looking past its place and date. */
 function amountAfter(
@@ -82,75 +86,115 @@ function opensName(source: Source, tokens: Token[], index: number): boolean {
   );
 }
 
-/** 비타 500 10병, 오메가3, 하루 한 줌 견과, 닭한마리 칼국수 2봉. */
-function continuesName(
+/** 비타 500 10병, 오메가3, 이지엔6 이브 1통, 한우 1++. */
+function bareNumberContinues(
   source: Source,
   name: NameToken,
   tokens: Token[],
   index: number,
 ): boolean {
   const [token, next] = [tokens[index] as AmountToken, tokens[index + 1]];
+  const letters = source.text.slice(token.start, token.end + 1);
   const isGlued = name.end === token.start;
-  const hasAnother =
-    isNumber(next) ||
-    (next?.kind === 'name' && amountAfter(tokens, index + 1) !== undefined);
-  if (name.particle || token.role === 'please') {
+  if (/^[x×*-]/.test(letters)) {
     return false;
   }
-  if (isBareNumber(token) && token.inDigits) {
-    if (/^[x×*-]/.test(source.text.charAt(token.start))) {
-      return false;
-    }
-    const runsOn =
-      next?.kind === 'name' &&
-      next.start === token.end &&
-      (!source.cramped || !isGlued);
-    const isSubject =
-      isGlued && /^(?:object|topic|subject|also)$/.test(token.particle ?? '');
-    const isNumbered =
-      NUMBERED_STEMS.of(name.name.toLowerCase()) !== undefined &&
-      (isGlued || isLarge(token));
-    const isCounted =
-      (isNumber(next) && !isMeasure(next) && !asDate(source, next)) ||
-      (isNumber(next) && isGlued) ||
-      (amountAfter(tokens, index) !== undefined && isGlued && !isNumber(next));
+  if (
+    /^0\d|\+$/.test(letters) ||
+    (NUMBERED_STEMS.of(name.name.toLowerCase()) && (isGlued || isLarge(token)))
+  ) {
+    return true;
+  }
+  if (next?.kind === 'name') {
+    const later = amountAfter(tokens, index + 1);
+    const isTerseList =
+      !later ||
+      isBareNumber(later) ||
+      tokens.some(
+        it =>
+          it !== token &&
+          it.kind === 'amount' &&
+          isBareNumber(it) &&
+          it.end < token.start,
+      );
+    const isInWord = next.start === token.end && !(source.cramped && isGlued);
     return (
-      isCounted ||
-      runsOn ||
-      isSubject ||
-      isNumbered ||
-      (isLarge(token) && (isGlued || hasAnother) && !name.inStock)
+      isInWord ||
+      (isLarge(token) && !name.inStock) ||
+      (!isTerseList && !isFinished(name))
     );
   }
-  if (token.particle || isMeasure(token) || token.role) {
+  if (isNumber(next)) {
+    return isGlued || !(isMeasure(next) || asDate(source, next));
+  }
+  const isSubject = /^(?:object|topic|subject|also)$/.test(
+    token.particle ?? '',
+  );
+  return (
+    isGlued &&
+    !name.inStock &&
+    (isLarge(token) || isSubject || amountAfter(tokens, index) !== undefined)
+  );
+}
+
+/** 하루 한 줌 견과, 주부9단 김밥햄 2개, 닭한마리 칼국수 2봉. */
+function countContinues(
+  source: Source,
+  name: NameToken,
+  tokens: Token[],
+  index: number,
+): boolean {
+  const [token, next] = [tokens[index] as AmountToken, tokens[index + 1]];
+  if (
+    token.particle ||
+    token.role === 'size' ||
+    token.role === 'please' ||
+    (isMeasure(token) && next?.start !== token.end)
+  ) {
     return false;
   }
-  const later = isNumber(next) ? next : amountAfter(tokens, index + 1);
+  if (isNumber(next)) {
+    const isPackOfMany =
+      isMeasure(next) ||
+      next.role === 'size' ||
+      (CONTENT_COUNTERS.has(unitOf(next) ?? '') &&
+        isFinished(name) &&
+        name.end !== token.start);
+    return !isPackOfMany && (!token.inDigits || name.slight);
+  }
+  if (next?.kind !== 'name') {
+    return false;
+  }
+  const later = amountAfter(tokens, index + 1);
+  // In a list, each amount is typed the way the others are.
+  const isLaterApart =
+    later !== undefined && later.start !== next.end && !source.cramped;
   const isInWord =
-    isGlued &&
-    !source.cramped &&
-    (next?.start === token.end
-      ? next.kind === 'name' && later?.start !== next.end
-      : hasAnother &&
-        !token.inDigits &&
-        later?.start !== next?.end &&
-        later?.inDigits === true);
-  const twoCounts =
-    isNumber(next) &&
+    isLaterApart &&
+    (next.start === token.end ||
+      (name.end === token.start &&
+        (!isFinished(name) || (!token.inDigits && later.inDigits))));
+  const isPhrase =
     !token.inDigits &&
-    !isMeasure(next) &&
-    next.role !== 'size' &&
-    !CONTENT_COUNTERS.has(unitOf(next) ?? '');
-  return (
-    isInWord ||
-    twoCounts ||
-    ((name.slight ||
-      (name.describes &&
-        !token.inDigits &&
-        next?.kind === 'name' &&
-        /[한는운]$/.test(name.name))) &&
-      (hasAnother || next?.kind === 'name'))
-  );
+    !isFinished(name) &&
+    (token.role === 'each' ||
+      /[한는운]$/.test(name.name) ||
+      !LEADING_COUNTERS.has(unitOf(token) ?? '개'));
+  return name.slight || isInWord || isPhrase;
+}
+
+function continuesName(
+  source: Source,
+  name: NameToken,
+  tokens: Token[],
+  index: number,
+): boolean {
+  const token = tokens[index] as AmountToken;
+  const continues =
+    isBareNumber(token) && token.inDigits
+      ? bareNumberContinues
+      : countContinues;
+  return !name.particle && continues(source, name, tokens, index);
 }
 
 /** Gives numbers that are part of a name to that name. */

@@ -43,8 +43,13 @@ export function readQuery(
     found.some(({particle}) => particle === 'join') ||
     tokens.some(({kind}) => kind === 'mark');
   const hasUrgentCue = scanned.some(token => isCue(token, 'urgent'));
+  const asksWhat =
+    scanned.some(token => isCue(token, 'what')) &&
+    tokens.some(({kind}) => kind === 'place');
   const names = (
-    hasUrgentCue || (stocked.length > 0 && !isListed) ? stocked : found
+    hasUrgentCue || asksWhat || (stocked.length > 0 && !isListed)
+      ? stocked
+      : found
   ).map(({name}) => name);
   const place = tokens.find(token => token.kind === 'place');
   return {

@@ -15,6 +15,7 @@ import {
   COUNTERS,
   DOUBTFUL_COUNTERS,
   OTHER_COUNTERS,
+  SPECIFICATIONS,
 } from '../words/counters';
 import {PORTIONS} from '../words/numerals';
 import {PARTICLES} from '../words/particles';
@@ -49,7 +50,7 @@ function takesCounter(
     return false;
   }
   if (numeral.form === 'digits') {
-    return true;
+    return (SPECIFICATIONS.at(text, numeral.end)?.end ?? 0) <= end;
   }
   if (numeral.form === 'sino') {
     // Below ten, things are counted in native numbers: 이모 is no two 모.
@@ -111,7 +112,7 @@ function readCounted(
       ...phrase(start, end),
       amount,
       inDigits,
-      role: null,
+      role: text.charAt(from) === '몇' ? 'asks' : null,
     };
     return withSuffixes(source, {token, left, right}, token);
   };
@@ -119,10 +120,10 @@ function readCounted(
     .filter(counter => takesCounter(text, from, numeral, counter))
     .flatMap(({end, value: unit}) => {
       const half = matchAt(HALF, text, end);
-      const left = numeral.value === 0.5 && !inDigits && !cramped ? 1 : 2;
+
       return [
-        ...offer(end, numeral.value, unit, left, inDigits || cramped ? 2 : 1),
-        ...(half ? offer(half.end, numeral.value + 0.5, unit, left, 1) : []),
+        ...offer(end, numeral.value, unit, 2, inDigits || cramped ? 2 : 1),
+        ...(half ? offer(half.end, numeral.value + 0.5, unit, 2, 1) : []),
       ];
     });
   const standsAlone = inDigits || numeral.form === 'free';
@@ -185,7 +186,7 @@ export function readAmounts(source: Source, start: number): Candidate[] {
   // Inside a longer number, or a model name such as B12.
   if (
     /\d/.test(text.charAt(start)) &&
-    /[a-z\d]$|\d[./]$/.test(text.slice(Math.max(0, start - 2), start))
+    /[a-z\d]$|[a-z\d][./]$/.test(text.slice(Math.max(0, start - 2), start))
   ) {
     return [];
   }

@@ -20,6 +20,14 @@ export function withParticles(
     ) {
       return [];
     }
+    // 욕실용 is "for the bathroom", unless it ends the message.
+    if (
+      value === 'polite' &&
+      !letters.endsWith('요') &&
+      /^ ?[^ \n.,!?~]/.test(text.slice(end, end + 2))
+    ) {
+      return [];
+    }
     const firm = FIRM_PARTICLES.test(letters) && candidate.left > 0;
     const right: Grip = firm ? 2 : 1;
     return [{...candidate, right, token: {...token, end, particle: value}}];

@@ -65,7 +65,7 @@ function readName(
     ),
     ...own.allAt(text, start),
   ].forEach(match => byEnd.set(match.end, match));
-  return [...byEnd.values()];
+  return [...byEnd.values()].sort((a, b) => b.end - a.end);
 }
 
 /** 냉장고 냉동칸 is the freezer, 베란다 창고 one new place, and 냉장고 문 쪽 the fridge. */

@@ -5,6 +5,7 @@ import {entriesOf, grouped, WordList} from '../wordList';
 import {
   ENDINGS,
   type Mood,
+  POLITE_TAILS,
   RUN_ON_WORDS,
   VERB_PREFIXES,
 } from '../words/endings';
@@ -144,7 +145,16 @@ function finish(text: string, progress: Progress): (Progress & {mood: Mood})[] {
       favour: progress.favour || value.meaning === 'favour',
     }),
   );
-  return [...longer, ...ended, ...(alone ? [{...progress, mood: alone}] : [])];
+  const finished = [...ended, ...(alone ? [{...progress, mood: alone}] : [])];
+  const polite = finished
+    .filter(
+      it =>
+        it.mood === 'done' &&
+        it.end < text.length &&
+        POLITE_TAILS.includes(text.charAt(it.end)),
+    )
+    .map(it => ({...it, end: it.end + 1}));
+  return [...longer, ...finished, ...polite];
 }
 
 /** With 주다 a question is a polite request: 넣어 줄래요? */
@@ -154,7 +164,8 @@ function politeMood(letters: string, mood: Mood, past: boolean): Mood {
     mood === 'present' ||
     (mood === 'question' && !/까요?$/.test(letters));
   return !past &&
-    (asks || /겠(?:[어니]요?|습니까)$|면 ?(?:[돼되좋고감]|안)/.test(letters))
+    (asks ||
+      /겠(?:[어니]요?|습니까)$|면 ?(?:[돼되됩됨좋고감]|안)/.test(letters))
     ? 'request'
     : mood;
 }
@@ -169,15 +180,16 @@ function isNounLike(
       letters.length === 1 && !'사삼써씀둬둠놔빼쓴산둔살쓸'.includes(letters)
     );
   }
+  const plain = letters.replace(/(.)[용유]$/, '$1');
   const isGerund =
-    mood === 'done' && finalOf(letters) === 'ㅁ' && !/[음함됨]$/.test(letters);
+    mood === 'done' && finalOf(plain) === 'ㅁ' && !/[음함됨]$/.test(plain);
   const isDish = sense === 'prepare' || sense === 'make';
-  if (isGerund || (isDish && letters.endsWith('음') && letters.length === 2)) {
+  if (isGerund || (isDish && /^.음$|고 ?있/.test(plain))) {
     return isDish || (letters.length === 1 && sense !== 'arrive');
   }
   return (
     !compound &&
-    /^.(?:[지게나자기재소구삼면러라대데당래]|지요)$/.test(letters) &&
+    /^.(?:[지게나니자기재소구삼면러라대데당래]|지요|고서)$/.test(letters) &&
     !/^(?:싸게|좋지|없지)$/.test(letters)
   );
 }
@@ -216,6 +228,9 @@ function gripsOf(
   const isOpenEnded = mood === 'bare' || /[ㅆㅅ]/.test(finalOf(letters));
   if (letters.length === 1) {
     return [past ? 1 : 0, 0];
+  }
+  if (!isFirm && mood === 'present') {
+    return [left, 0];
   }
   return [left, source.cramped && left === 2 && !isOpenEnded ? 2 : 1];
 }

@@ -12,8 +12,9 @@ import {
 } from '../tokens';
 import {entriesOf, SuffixList} from '../wordList';
 import {type Cue, CUES, NOUN_CUES, PRONOUNS} from '../words/cues';
-import {PREDICATE_ENDINGS} from '../words/endings';
-import {DESCRIBING, LOOKALIKE_ENDINGS, SHORT_GOODS} from '../words/nouns';
+import {PREDICATE_ENDINGS, PROVENANCE} from '../words/endings';
+import {isGoods, SHORT_GOODS} from '../words/goods';
+import {DESCRIBING, LOOKALIKE_ENDINGS} from '../words/nouns';
 import {ORDINALS} from '../words/numerals';
 import {AFTER_CONSONANT, AFTER_VOWEL, OPEN_PARTICLES} from '../words/particles';
 import {withParticles} from './particle';
@@ -30,11 +31,24 @@ const MARKS: Partial<Record<string, MarkToken['mark']>> = {
 };
 const CLEAR_CUES = /^(?:sellBy|useBy|madeOn|where|howMuch|urgent|instead)$/;
 
-export const PUNCTUATION = /[\n,;、.!?~:/()[\]{}<>"'“”‘’+&*=|_·•-]/;
+const PUNCTUATION = /[\n,;、.!?~:/()[\]{}<>"'“”‘’+&*=|_·•-]/;
+
+/** The dots of No.1 and N.M.F are letters of a name. */
+export function isPunctuation(text: string, at: number): boolean {
+  const letter = text.charAt(at);
+  const isInitial =
+    letter === '.' &&
+    /(?:^|[^\d a-z]|[^\d] )(?:[a-z]{1,3}|[a-z]\.\d)$/.test(
+      text.slice(Math.max(0, at - 5), at),
+    );
+  const isDecimal =
+    letter === '.' && /^\d\.\d$/.test(text.slice(Math.max(0, at - 1), at + 2));
+  return PUNCTUATION.test(letter) && !isInitial && !isDecimal;
+}
 
 export function readMark({text}: Source, start: number): Candidate[] {
   const letter = text.charAt(start);
-  if (!PUNCTUATION.test(letter)) {
+  if (!isPunctuation(text, start)) {
     return [];
   }
   const mark = MARKS[letter] ?? 'sign';
@@ -122,7 +136,11 @@ export function readStockNames(source: Source, start: number): Candidate[] {
 
 /** Whether `particle` can follow `stem`, by the sound rules and known nouns. */
 function fits(stem: string, particle: string): boolean {
-  if (stem === '' || LOOKALIKE_ENDINGS.of(stem + particle.charAt(0))) {
+  const isKnown = stem.length > 1 && isGoods(stem);
+  if (
+    stem === '' ||
+    (!isKnown && LOOKALIKE_ENDINGS.of(stem + particle.charAt(0)))
+  ) {
     return false;
   }
   if (!endsInSyllable(stem)) {
@@ -173,6 +191,9 @@ const hasPastTense = (letters: string): boolean =>
 /** Tells from its shape what a word in no list is: a noun, or some other verb. */
 function readUnknownWord(letters: string, start: number): Token {
   const end = start + letters.length;
+  if (isGoods(letters) && letters.length > 1) {
+    return {kind: 'word', ...phrase(start, end)};
+  }
   const word = splitParticle(letters, start);
   const ending = LOOKALIKE_ENDINGS.of(letters)
     ? undefined
@@ -185,18 +206,24 @@ function readUnknownWord(letters: string, start: number): Token {
   if (ending?.value === 'reason' && !isNoun) {
     return asAside(word, 'reason');
   }
-  if (letters.endsWith('던')) {
-    return past || letters.length > 2 ? asAside(word, 'origin') : word;
+  if (letters.length > 1 && letters.endsWith('히')) {
+    return {kind: 'cue', ...phrase(start, end), cue: 'filler'};
   }
-  if (past ? !isNoun : ending && !isNoun) {
+  if (PROVENANCE.test(letters) || (past && letters.endsWith('던'))) {
+    return asAside(word, 'origin');
+  }
+  const exists =
+    /^(?:있|없[어나니냐는습음]|남았)/.test(letters) && !letters.endsWith('는');
+  if (exists || (past ? !isNoun : ending && !isNoun)) {
     const mood = past ? 'done' : 'present';
     return {
       kind: 'verb',
       start,
       end,
-      sense: 'other',
+      sense: exists ? 'exist' : 'other',
       mood,
       past,
+      guessed: true,
       compound: false,
       nominal: false,
       wholly: false,

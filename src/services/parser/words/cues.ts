@@ -1,8 +1,10 @@
-import {grouped} from '../wordList';
+import {grouped, suffixesOf} from '../wordList';
 
 const CUE_WORDS = {
   /** Interjections and adverbs: read, and dropped from the edges of a name. */
-  filler: `아 아아 앗 아차 아참 아맞다 맞다 음 음음 흠 으 으음 엥 헐 헉 와 우와 와우 휴 에휴 어휴 아휴 하 하하 후 에고 에구
+  filler: `에 에또 어어 어디보자 가만있자 가만 글쎄 글쎄요 잠깐 잠깐만 잠깐만요 잠시만 잠시만요 한번 그러는데 그런데요 저기말이야 뭐지
+    수고많으십니다 수고하십니다 실례합니다 죄송한데 죄송하지만 미안한데 미안하지만 부탁드리겠습니다 부탁할게 부탁할게요 그거는 이거는
+    아 아아 앗 아차 아참 아맞다 맞다 음 음음 흠 으 으음 엥 헐 헉 와 우와 와우 휴 에휴 어휴 아휴 하 하하 후 에고 에구
     아이고 아이구 아이쿠 어머 어머나 이런 저런 으악 아놔 아오 앗싸 아싸 야 자 얘 얘야 저기 저기요 여보세요 있잖아
     있잖아요 그 저 이 요 그거 이거 저거 요거 그것 이것 그건 이건 그게 이게 그걸 이걸 거 것 꺼 것들 거기 여기
     뭐냐 뭐더라 뭐시기 거시기 그뭐냐 그러니까 그니까 그래서 그럼 그러면 근데 그런데 하지만 암튼 아무튼 어쨌든 일단
@@ -15,14 +17,17 @@ const CUE_WORDS = {
   /** Dropped before an amount, and words elsewhere: 약 200g, 감기 약. */
   about: '한 약',
   /** Words that may or may not be part of a name: 매일 우유, 새 칫솔. */
-  soft: '매일 우리 내 제 새 걸 건 게 전 간식 야식 후식 반찬 아침 점심 저녁 오전 오후 새벽',
+  soft: '매일 옛날 우리 내 제 새 걸 건 게 전 간식 야식 후식 반찬 아침 점심 저녁 오전 오후 새벽',
   when: `방금 방금거 방금꺼 방금것 아까거 아까꺼 방금전 아까 아까전 좀전 조금전 지금 이제 인제 현재 요즘 최근 어젯밤 간밤 엊그제 엊저녁 지난번 저번 요전 이번
-    요번 예전 전에 며칠전 얼마전 옛날 지난밤 그때 이따 이따가 나중 낮 하루종일 종일`,
+    요번 예전 전에 며칠전 얼마전 지난밤 그때 이따 이따가 나중 낮 하루종일 종일`,
   person: `엄마 어머니 어머님 아빠 아버지 아버님 할머니 할아버지 외할머니 시어머니 시엄마 친정엄마 친정어머니 장모님 부모님
     이모 고모 삼촌 숙모 언니 누나 오빠 형 형님 동생 남편 신랑 아내 와이프 집사람 영감 아들 딸 딸아이 막내 큰애 작은애
     첫째 둘째 애 애들 아이 아이들 아기 애기 손주 손자 손녀 손주들 며느리 사위 조카 친구 친구들 동료 이웃 옆집 앞집 윗집 아랫집
     손님 손님들 가족 가족들 식구 식구들 남친 여친 룸메 사장님 선생님 아주머니 아줌마 아저씨 지인 강아지 고양이`,
   and: '그리고 그리구 그리고요 글고 글구 그러고 및 또는 하고 이랑 랑 and',
+  /** Closes a phrase that says when or why: 밥 지을 때. */
+  while:
+    '때 때는 때에 때문에 땜에 김에 바람에 덕분에 동안 대신해서 위해 위해서 핑계로 기념으로 겸 삼아 보니 보니까 하니 하니까',
   each: '각 각각',
   /** Rejects what was said just before it. */
   instead: '말고 말구 아니고 아니구 아니라 아니고요 아니라요 대신 대신에',
@@ -30,7 +35,8 @@ const CUE_WORDS = {
     '잘못 잘못말했어 잘못말했네 잘못말했어요 잘못썼어 잘못쳤어 잘못적었어 오타 실수 미안 죄송 죄송해요 죄송합니다 사실 사실은',
   /** Nothing after it has happened. */
   suppose:
-    '만약 만약에 만일 꿈에 꿈에서 꿈속에서 하마터면 아마 아마도 설마 왜 어떻게 언젠가 농담 농담이야 뻥이야 거짓말이야',
+    '만약 만약에 만일 꿈에 꿈에서 꿈속에서 하마터면 아마 아마도 설마 언젠가 농담 농담이야 뻥이야 거짓말이야',
+  why: '왜 어째서 어떻게 어케',
   /** With the present tense, it tells of a habit. */
   usually: '보통 항상 늘 원래 주로 가끔 자주 맨날 평소 대개 무조건 절대',
   except: '빼고 빼곤 제외 제외하고 남기고',
@@ -57,6 +63,11 @@ const CUE_WORDS = {
 };
 
 export type Cue = keyof typeof CUE_WORDS;
+
+/** 큰아들, 둘째 사위, 집사님: a word that ends so is a person. */
+export const PERSON_ENDINGS = suffixesOf(
+  `${CUE_WORDS.person.replace(/(?:^|\s)(?:애|형|아이|강아지)(?=\s)/g, '')} 님 들 씨네 댁`,
+);
 
 export const CUES = grouped(CUE_WORDS);
 

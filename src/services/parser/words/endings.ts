@@ -38,7 +38,7 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   },
   infinitive: {
     bare: '_',
-    done: '써 써요 떠 쪄',
+    done: '써 떠 쪄 음',
     present: '요 용 여 염 라 유 주삼',
     link: '서 서는 서요 가지고 갖고 가꼬 다가 다',
     plan: '야…',
@@ -48,12 +48,15 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   stem: {
     present:
       '는다 네 네요 다 당 라 삼 셈 소 구나 군 더라 더라고 더라고요 더라구요 거든 잖아 죠 는중 고있… 는중이…',
-    link: '고 구 고서 고는 고나서 곤',
+    request:
+      '기바랍니다 기바라요 기바래요 길바래 길바랍니다 기바람 도록해 도록하세요 도록해줘',
+    link: '고 구 고요 구요 고서 고는 고나서 곤',
     reason:
       '다가 다 길래 느라 느라고 는데 는김에 기에 더니 지만 도록 기위해 기전에 기때문에 는바람에 자마자 는동안 게',
     describing: '는 기좋은 기쉬운 기편한',
     earlier: '던',
-    question: '나 나요 니 냐 지 지요 는지 는가 던가 는거야 는건가… 는거지',
+    question:
+      '나 나요 니 냐 지 지요 는지 는지요 는가 는가요 던가 던가요 는거야 는건가… 는거지',
     plan: '자 기 겠… 고싶… 고프… 고파 기로… 는게좋… 는게낫… 는거어때 는거깜빡… 는걸깜빡… 기싫… 기귀찮… 기만… 기전',
     negation:
       '지않… 진않… 지는않… 지도않… 지못… 진못… 지도못… 지마… 지말… 질않… 질못…',
@@ -72,7 +75,7 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
     plan: '려고하… 려고해… 려고했… 려고함 려고요 려구요 려다… 려는… 려던… 려해… 렵니다',
     hearsay: '래 래요 라고했… 라고하… 라는… 라네 라던… 랬…',
     question: '려나 려면',
-    unsure: '면 면돼… 면되… 면안… 면좋… 면어떻…',
+    unsure: '면 면돼… 면되… 면안… 면좋… 면어떻… 면됩… 면됨 면감사… 면고맙…',
   },
   gerund: {done: '_ 요 다'},
   future: {
@@ -97,8 +100,7 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   noun: {
     bare: '_',
     done: '완료 완 끝 중 중임 중이야 중이에요 중입니다 중이요 각완료',
-    request:
-      '요 이요 좀 부탁 부탁해 부탁해요 부탁드려요 부탁드립니다 부탁합니다 바람 바랍니다 요망 요청 ㄱ ㄱㄱ 점',
+    request: '요 여 용 욤 염 이요 좀 부탁… 바람 바랍니다 요망 요청 ㄱ ㄱㄱ 점',
     plan: '예정… 필요… 각 계획…',
     negation: '안함 안해… 안했… 못함 못했… 금지 불가 ㄴㄴ 말고',
     unsure: '법 방법… 가능…',
@@ -109,12 +111,19 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
 export const RUN_ON_WORDS =
   /^ (?:하[는나지네고니겠던더]|한[다대데]|할|함|합|해(?:[요서야]|(?![가-힣]))|했|돼|되[는나지네겠니]|될|된[다대]|됨|됩|싶|같|알았|좋겠|그랬|않|있|없|중)[가-힣]*/;
 
+/** May close any statement or request: 넣음요, 넣었어용. */
+export const POLITE_TAILS = '요여용욤염영유';
+
 /** Typed onto the front of a verb. */
 export const VERB_PREFIXES = {
   negation: '안 못',
   wholly: '다 싹 싹다 전부 전부다 모두',
   plain: '또 더 잘 새로 그냥 걍',
 };
+
+/** 추천해준, 올라온, 보관하던: any verb with these helpers tells where a thing came from. */
+export const PROVENANCE =
+  /.(?:[해어아여워겨라져려내다](?:준|주신|온|둔|놓은|논)|하던|되던)$/;
 
 /** How a verb ends when it is in no list. Nouns seldom end so. */
 export const PREDICATE_ENDINGS = {
@@ -123,5 +132,6 @@ export const PREDICATE_ENDINGS = {
     가지고 갖고 하며 도록 자마자`,
   sentence: `니다 니까요 어요 아요 해요 세요 네요 나요 까요 래요 게요 군요 데요 지요 줘 줘요 주라 줄래 봐 봐요 할까 을까
     할래 을래 할게 을게 구나 하다 한다 는다 된다 온다 간다 난다 하네 되네 오네 가네 나네 이네 하자 가자 하니 하냐 하지
-    거든 잖아 더라 싶다 싶어 해라 거야 건가 인가 는지 야지 야돼 야해 야함 야됨 으면 하면 되면 다면 해 돼 됨 죠 냐 혀 져`,
+    거든 잖아 더라 싶다 싶어 해라 거야 건가 인가 는지 야지 야돼 야해 야함 야됨 으면 하면 되면 다면 해 돼 됨 죠 냐 혀 져 려 겨 쳐 켜 워 러니 려요 져요 워요 여요 와요 쳐요 켜요 겨요 돼요 파요 써요 라요 빠요
+    러움 거움 려움 까움 로움 더움 함 없음 있음 싶음 같음 좋음 많음 않음 어짐 아짐 해짐 아픔 고픔 바쁨 러워 거워 려워 럽다 럽네`,
 };
