@@ -2,7 +2,6 @@ import type {Command} from '../../types/command';
 import type {Draft, DraftCommand, Option, Question} from '../../types/dialogue';
 import {normalizeName} from '../../utils/names';
 import type {Reading, Signal} from '../parser/reading';
-import {ratio} from './actions/portions';
 import {unitOf} from './actions/slots';
 import {isSameName} from './corrections';
 
@@ -84,17 +83,12 @@ function amountPatch(
   if (amount?.kind !== 'exact') {
     return amount ? {amount} : {};
   }
-  // `1봉` takes back the amount, where `20개` says what a 봉 holds.
-  const givesPack =
-    doubt === 'packSize' &&
-    (amount.unit === null ||
-      amount.unit === unit ||
-      (ratio(amount.unit, unit ?? '') ?? 1) !== 1);
+
   const withUnit = {
     ...amount,
     unit: amount.unit ?? unit ?? unitOf(asked.amount),
   };
-  return givesPack ? {packSize: withUnit} : {amount: withUnit};
+  return doubt === 'packSize' ? {packSize: withUnit} : {amount: withUnit};
 }
 
 /** What an answer brings, whether or not it was asked for. */

@@ -48,6 +48,12 @@ function destinations(turn: Turn, {name, action}: DraftCommand): Option[] {
   );
 }
 
+function nameOptions(names: string[]): Option[] {
+  return distinct(names)
+    .slice(0, MOST_CANDIDATES)
+    .map(name => ({label: name, say: name, patch: {name}}));
+}
+
 function amountOptions(
   values: number[],
   unit: string,
@@ -118,9 +124,13 @@ export function optionsFor(
         'from',
       );
     case 'nearName':
-      return distinct(lots.map(({name}) => name))
-        .slice(0, MOST_CANDIDATES)
-        .map(name => ({label: name, say: name, patch: {name}}));
+      return nameOptions(lots.map(({name}) => name));
+    case 'name': {
+      // `하나 마셨어` is most likely about the card just above.
+      const carded =
+        command.action === 'add' ? [] : turn.state.dialogue.lastCard?.commands;
+      return nameOptions((carded ?? []).flatMap(({name}) => name ?? []));
+    }
     case 'whichLot':
       return lotOptions(turn, lots);
     case 'amount':

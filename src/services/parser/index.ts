@@ -11,11 +11,13 @@ import {
 import {isNotGoods, readCommands, readNames} from './grammar/commands';
 import {readOpening} from './grammar/corrections';
 import {settleDates} from './grammar/deadlines';
+import {mendCutWords} from './grammar/cutWords';
 import {dropChatter} from './grammar/chatter';
 import {reclaimNamePieces} from './grammar/namePieces';
 import {readQuery} from './grammar/query';
 import {groupStatements} from './grammar/statements';
 import type {ParseContext, Reading} from './reading';
+import {isGoods} from './words/goods';
 import {scan} from './scan';
 import {sourceOf} from './source';
 import {isVerb, particleOf, type Source, type Span, type Token} from './tokens';
@@ -55,7 +57,11 @@ function castsDoubt(
     case 'remark':
       return counts;
     case 'unknown':
-      return isAfter || hasContent(tokens);
+      return (
+        isAfter ||
+        counts ||
+        hasContent(tokens.filter(({kind}) => kind !== 'amount'))
+      );
     case 'undo':
       return true;
     default:
@@ -86,17 +92,30 @@ function carryNames(commands: Command[]): Command[] {
 
 /** `돈 다 썼어` and `냉장고 소리 최악` have the shape of commands, and are none. */
 function isAboutGoods(
-  {action, name, amount}: Command,
-  {stockNames}: ParseContext,
+  {action, name, amount, place, date}: Command,
+  {stockNames, asking}: ParseContext,
+  correcting: boolean,
+  isListed: boolean,
 ): boolean {
   if (!name || stockNames.has(normalizeName(name))) {
     return true;
   }
   const words = name.split(' ');
-  if (amount?.kind === 'exact' && words.length > 1) {
+  const isCounted = amount?.kind === 'exact' && amount.unit !== null;
+  if (
+    words.length > 1
+      ? isCounted || (action === 'add' && place)
+      : isCounted && place
+  ) {
     return true;
   }
-  return action === 'mention' ? !words.some(isNotGoods) : !isNotGoods(name);
+  if (action !== 'mention' || asking || correcting) {
+    return !isNotGoods(name);
+  }
+  // With no verb, an unknown word needs a count or a real place to be an item.
+  const isAnchored =
+    isGoods(name) || Boolean(place?.id) || isCounted || Boolean(date?.kind);
+  return (isAnchored || isListed) && !words.some(isNotGoods);
 }
 
 function firstName(source: Source, tokens: Token[]): string | null {
@@ -113,11 +132,14 @@ export function parseMessage(message: string, context: ParseContext): Reading {
   const scanned = scan(source);
   const {tokens, signal, rejectedName, denies, ...opening} = readOpening(
     source,
-    dropChatter(source, reclaimNamePieces(source, scanned)),
+    dropChatter(
+      source,
+      reclaimNamePieces(source, mendCutWords(source, scanned)),
+    ),
   );
   const clauses = readClauses(
     source,
-    settleAsides(source, settleDates(source, tokens)),
+    settleAsides(source, settleDates(source, tokens, opening.correcting)),
   );
   const has = (stance: Clause['stance']): boolean =>
     clauses.some(it => it.stance === stance);
@@ -154,7 +176,13 @@ export function parseMessage(message: string, context: ParseContext): Reading {
   const read = statements.map(statement => readCommands(source, statement));
   const isVerbless = statements.every(({action}) => action === 'mention');
   if (has('query') && isVerbless) {
-    return {...reading, query: readQuery(source, clauses, scanned)};
+    const query = readQuery(source, clauses, scanned);
+    return {
+      ...reading,
+      query,
+      unreal: query !== null,
+      unread: query ? [] : [source.typed],
+    };
   }
   const isComplete = read.some(({commands}) =>
     commands.some(it => it.name && it.amount && it.place),
@@ -163,7 +191,12 @@ export function parseMessage(message: string, context: ParseContext): Reading {
     isVerbless && !isComplete && clauses.some(({stance}) => isTalk(stance))
       ? []
       : carryNames(read.flatMap(it => it.commands)).filter(command =>
-          isAboutGoods(command, context),
+          isAboutGoods(
+            command,
+            context,
+            rejectedName !== null,
+            read.some(it => it.commands.length > 1),
+          ),
         );
   const firstCommand = clauses.indexOf(statements[0]?.clauses[0] as Clause);
   const doubts = clauses.filter((clause, index) =>

@@ -52,7 +52,7 @@ export function checkedReading(
   ].map(field => textField(answer, field));
   const nameStart = name ? source.text.indexOf(name.toLowerCase()) : -1;
   const nameEnd = nameStart + (name?.length ?? 0);
-  const all = settleDates(source, scan(source));
+  const all = settleDates(source, scan(source), false);
   const tokens = all.filter(
     ({start, end}) => end <= nameStart || start >= nameEnd,
   );

@@ -2,8 +2,8 @@ import {clean} from './clean';
 import type {ParseContext} from './reading';
 import type {Source} from './tokens';
 
-/** Korean words average three letters, so a run this long has lost its spaces. */
-const CRAMPED_LETTERS_PER_WORD = 7;
+/** Korean words average three letters, so two this long have lost their spaces. */
+const CRAMPED_LENGTH = 16;
 
 export function sourceOf(message: string, context: ParseContext): Source {
   const typed = clean(message);
@@ -15,8 +15,6 @@ export function sourceOf(message: string, context: ParseContext): Source {
     cramped:
       words === 1
         ? typed.length > 4
-        : words <= 3 &&
-          typed.length / words > CRAMPED_LETTERS_PER_WORD &&
-          !/ \d+\S{0,3} /.test(typed),
+        : words === 2 && typed.length > CRAMPED_LENGTH,
   };
 }

@@ -15,6 +15,9 @@ import {Refusal} from '../../utils/refusal';
 import {Overlay} from './overlay';
 import {fieldProblems, placeNameProblem, tidyFields} from './validation';
 
+/** A lot's whole quantity in another unit: 10kg as 10000g, to take 5g from it. */
+type Count = Pick<ItemFields, 'quantity' | 'unit'>;
+
 /**
  * The stock rules. A plan writes nothing: each step sees the steps before it,
  * and `change()` gives their sum for the store to commit.
@@ -64,24 +67,34 @@ export class StockPlan {
   }
 
   /** Takes no more than remains, and returns what it took. */
-  take(itemId: string, kind: TakeKind, wanted: Hundredths): Hundredths {
-    const item = this.activeItem(itemId);
+  take(
+    itemId: string,
+    kind: TakeKind,
+    wanted: Hundredths,
+    countedAs?: Count,
+  ): Hundredths {
+    const item = this.counted(itemId, countedAs);
     if (!(wanted > 0)) {
       throw new Refusal('quantityInvalid');
     }
     const taken = Math.min(wanted, item.quantity);
-    this.edit(itemId, {quantity: item.quantity - taken});
+    this.edit(itemId, {quantity: item.quantity - taken, unit: item.unit});
     this.record(item, kind, taken);
     return taken;
   }
 
   /** Moving less than the whole lot splits it. Returns the part that moved. */
-  move(itemId: string, placeId: string, quantity: Hundredths): Item {
-    const item = this.activeItem(itemId);
+  move(
+    itemId: string,
+    placeId: string,
+    quantity: Hundredths,
+    countedAs?: Count,
+  ): Item {
+    const item = this.counted(itemId, countedAs);
     if (quantity >= item.quantity) {
       return this.edit(itemId, {placeId});
     }
-    this.edit(itemId, {quantity: item.quantity - quantity});
+    this.edit(itemId, {quantity: item.quantity - quantity, unit: item.unit});
     return this.create({...item, placeId, quantity});
   }
 
@@ -189,6 +202,12 @@ export class StockPlan {
       throw new Refusal(problem);
     }
     return tidyName(name);
+  }
+
+  private counted(itemId: string, countedAs: Count | undefined): Item {
+    const item = this.activeItem(itemId);
+    const {quantity, unit} = countedAs ?? item;
+    return {...item, quantity, unit};
   }
 
   private activeItem(itemId: string): Item {

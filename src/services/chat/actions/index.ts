@@ -2,11 +2,12 @@ import type {Doubt, DraftCommand} from '../../../types/dialogue';
 import type {StockPlan} from '../../stock/stockPlan';
 import {add} from './add';
 import {edit} from './edit';
-import {findLots} from './findLots';
+import {findLots, type Lots} from './findLots';
 import {move} from './move';
 import {declined, type Done, type Outcome, type Stop} from './outcome';
 import {recount} from './recount';
-import {nameDoubt} from './slots';
+import {isSameCounter} from './portions';
+import {nameDoubt, unitOf} from './slots';
 import {take} from './take';
 
 export type Run =
@@ -17,19 +18,31 @@ export type Run =
 /** One question at a time, and what the thing is before where it goes. */
 const LAST_ASKED: readonly Doubt[] = ['place', 'newPlace'];
 
-function runCommand(plan: StockPlan, command: DraftCommand): Outcome {
-  const {action, name, lotIds} = command;
+/** Asked what a 봉 holds, `1봉` takes back the amount instead. */
+function withPackAnswer(command: DraftCommand, lots: Lots): DraftCommand {
+  const {packSize} = command;
+  const isAmount = lots.some(({unit}) =>
+    isSameCounter(unit, packSize?.unit ?? null),
+  );
+  return packSize && isAmount && packSize.unit !== unitOf(command.amount)
+    ? {...command, amount: packSize, packSize: undefined}
+    : command;
+}
+
+function runCommand(plan: StockPlan, said: DraftCommand): Outcome {
+  const {action, name, lotIds} = said;
   const unnamed = lotIds && name === null ? null : nameDoubt(name);
   if (unnamed && (action === 'add' || lotIds || name === null)) {
     return unnamed;
   }
   if (action === 'add' || action === 'mention') {
-    return add(plan, command);
+    return add(plan, said);
   }
-  const lots = findLots(plan, command);
+  const lots = findLots(plan, said);
   if (!Array.isArray(lots)) {
     return lots;
   }
+  const command = withPackAnswer(said, lots);
   switch (action) {
     case 'use':
     case 'discard':

@@ -33,7 +33,7 @@ export function move(
   }
   return done(
     shares.portions.map(({lot, quantity}) => {
-      const moved = plan.move(lot.id, placeId, quantity);
+      const moved = plan.move(lot.id, placeId, quantity, lot);
       return date
         ? plan.edit(moved.id, dateFields(date, moved.dateKind))
         : moved;

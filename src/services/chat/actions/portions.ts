@@ -13,7 +13,7 @@ import type {Lots} from './findLots';
 import {doubt, type Doubtful} from './outcome';
 import {isSayable, ONE} from './slots';
 
-/** A part of one lot, in that lot's unit. */
+/** A part of one lot, which may be counted in a smaller unit than it is stored in. */
 export interface Portion {
   lot: Item;
   quantity: Hundredths;
@@ -25,6 +25,8 @@ export interface Portions {
   /** There was less than was asked for. */
   fellShort: boolean;
 }
+
+const ROUNDING_ERROR = 1e-6;
 
 /** A bare number this large, said of grams or millilitres, is in that unit. */
 const SMALLEST_BARE_MEASURE = 1000;
@@ -52,8 +54,10 @@ export function unitMeant({unit, quantity}: ExactAmount, lot: Item): string {
   return unit ?? (isFine ? lot.unit : DEFAULT_UNIT);
 }
 
-const isSamePiece = (a: string, b: string): boolean =>
-  a === b || a.startsWith(b) || b.startsWith(a);
+/** 봉 and 봉지 are one counter. */
+export function isSameCounter(a: string, b: string | null): boolean {
+  return b !== null && (a === b || `${a}지` === b || a === `${b}지`);
+}
 
 /** The lot that stops `wanted` of `unit` from being taken, if any. */
 export function blockingLot(
@@ -68,7 +72,7 @@ export function blockingLot(
   return lots.find(
     lot =>
       ratio(lot.unit, unit) === null ||
-      !(MEASURES.has(unit) || isSamePiece(lot.unit, unit)),
+      !(MEASURES.has(unit) || isSameCounter(lot.unit, unit)),
   );
 }
 
@@ -83,7 +87,10 @@ export function openPack(
     return doubt('amount', [lot], lot.unit);
   }
   const perPack =
-    packSize && packSize.quantity * (ratio(packSize.unit ?? unit, unit) ?? NaN);
+    packSize &&
+    packSize.quantity *
+      (ratio(packSize.unit ?? unit, unit) ??
+        (MEASURES.has(unit) || MEASURES.has(packSize.unit ?? '') ? NaN : 1));
   const quantity = Math.round(((perPack ?? NaN) * lot.quantity) / ONE);
   return isSayable(quantity)
     ? plan.edit(lot.id, {quantity, unit})
@@ -92,28 +99,28 @@ export function openPack(
 
 /** The portion in the lot's unit, or in g or ml when two decimals cannot hold it. */
 function portionOf(
-  plan: StockPlan,
   lot: Item,
   amount: number,
   unit: string,
 ): Portion | Doubtful {
   const quantity = amount / (ratio(lot.unit, unit) ?? 1);
   const measure = MEASURES.get(lot.unit);
-  if (!measure || Math.abs(quantity - Math.round(quantity)) < 1e-6) {
+  if (!measure || Math.abs(quantity - Math.round(quantity)) < ROUNDING_ERROR) {
     return {lot, quantity: Math.round(quantity)};
   }
-  const fine = lot.quantity * measure.size;
-  return fine > MAX_QUANTITY
+  const recounted = {
+    ...lot,
+    quantity: lot.quantity * measure.size,
+    unit: measure.base,
+  };
+  const fine = Math.round(quantity * measure.size);
+  return Math.max(fine, recounted.quantity - fine) > MAX_QUANTITY
     ? doubt('amount', [lot], lot.unit)
-    : {
-        lot: plan.edit(lot.id, {quantity: fine, unit: measure.base}),
-        quantity: Math.round(quantity * measure.size),
-      };
+    : {lot: recounted, quantity: fine};
 }
 
 /** Takes from each lot in turn until `wanted` of `unit` is made up. */
 export function spread(
-  plan: StockPlan,
   lots: readonly Item[],
   wanted: number,
   unit: string,
@@ -122,8 +129,8 @@ export function spread(
   let left = wanted;
   for (const lot of lots) {
     const amount = Math.min(left, totalIn(unit, [lot]));
-    if (amount > 1e-6) {
-      const portion = portionOf(plan, lot, amount, unit);
+    if (amount > ROUNDING_ERROR) {
+      const portion = portionOf(lot, amount, unit);
       if ('kind' in portion) {
         return portion;
       }
@@ -131,7 +138,7 @@ export function spread(
       left -= amount;
     }
   }
-  return {kind: 'portions', portions, fellShort: left > 1e-6};
+  return {kind: 'portions', portions, fellShort: left > ROUNDING_ERROR};
 }
 
 function exactPortions(
@@ -144,7 +151,7 @@ function exactPortions(
   const blocking = blockingLot(lots, amount.quantity, unit);
   const opened = blocking && openPack(plan, blocking, unit, packSize);
   if (!opened) {
-    return spread(plan, lots, amount.quantity, unit);
+    return spread(lots, amount.quantity, unit);
   }
   if ('kind' in opened) {
     return opened;
@@ -165,7 +172,7 @@ export function portionsFor(
   const unclear = doubt('amount', lots, unit);
   switch (amount?.kind) {
     case undefined:
-      return MEASURES.has(unit) ? unclear : spread(plan, lots, ONE, unit);
+      return MEASURES.has(unit) ? unclear : spread(lots, ONE, unit);
     case 'all':
       return {
         kind: 'portions',
@@ -177,7 +184,6 @@ export function portionsFor(
       const compares = lots.every(lot => ratio(lot.unit, unit) !== null);
       return compares
         ? spread(
-            plan,
             lots,
             MEASURES.get(unit)?.size === 1000 ? half : Math.round(half),
             unit,

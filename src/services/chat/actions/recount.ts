@@ -46,7 +46,7 @@ export function recount(
   }
   const drop = totalIn(unit, lots) - amount.quantity;
   if (drop > 0) {
-    const shares = spread(plan, lots, drop, unit);
+    const shares = spread(lots, drop, unit);
     return shares.kind === 'doubt' ? shares : takePortions(plan, shares, 'use');
   }
   const latest = lots[lots.length - 1] ?? lots[0];

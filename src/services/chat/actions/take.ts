@@ -10,7 +10,7 @@ export function takePortions(
   {portions}: Portions,
   kind: TakeKind,
 ): Done {
-  portions.forEach(({lot, quantity}) => plan.take(lot.id, kind, quantity));
+  portions.forEach(({lot, quantity}) => plan.take(lot.id, kind, quantity, lot));
   return done(portions.map(({lot}) => lot));
 }
 

@@ -71,8 +71,13 @@ function leadingChatter(
 ): number {
   const head = tokens.slice(0, first);
   const closes = (token: Token, index: number): boolean => {
+    // 타쿠미야 is a brand, but not after 아이고.
+    const isBrand =
+      token.kind === 'word' && token.end - token.stemEnd === 1 && index === 0;
     const isOwnSentence =
-      token.kind !== 'verb' || isVerb(token, 'feel', 'other', 'exist', 'lack');
+      token.kind === 'verb'
+        ? isVerb(token, 'feel', 'other', 'exist', 'lack')
+        : !isBrand;
     // A stop may also close a name that the next sentence stores.
     const isNamed =
       isMark(token, 'stop') &&

@@ -140,7 +140,10 @@ function asksAboutStock({tokens, verb}: Piece): boolean {
   );
 }
 
-function verblessStance({tokens, asked}: Piece): Clause['stance'] {
+function verblessStance(
+  {text}: Source,
+  {tokens, asked}: Piece,
+): Clause['stance'] {
   const last = tokens
     .filter(it => it.kind !== 'mark' && !isCue(it, 'filler'))
     .pop();
@@ -150,6 +153,7 @@ function verblessStance({tokens, asked}: Piece): Clause['stance'] {
     return 'query';
   }
   if (
+    tokens.some(it => it.kind === 'word' && text.startsWith('몇', it.start)) ||
     particles.includes('hearsay') ||
     tokens.some(it => isCue(it, 'none', 'drop', 'usually'))
   ) {
@@ -179,7 +183,8 @@ function senseStance(
       if (last?.kind === 'place' && last.isState) {
         return 'freeze';
       }
-      return (last?.kind === 'word' && !last.particle) || verb.past
+      return (last?.kind === 'word' && !last.particle) ||
+        verb.mood !== 'request'
         ? 'unknown'
         : 'mention';
     case 'remain':
@@ -215,8 +220,9 @@ function senseStance(
 function stanceOf(
   piece: Piece,
   next: Clause | undefined,
-  {asking, text}: Source,
+  source: Source,
 ): Clause['stance'] {
+  const {asking, text} = source;
   const {verb, tokens, asked} = piece;
   if (asksAboutStock(piece)) {
     return 'query';
@@ -225,7 +231,7 @@ function stanceOf(
     return 'unreal';
   }
   if (!verb) {
-    return verblessStance(piece);
+    return verblessStance(source, piece);
   }
   const stance = senseStance(piece, verb);
   const {mood, past, sense, nominal} = verb;

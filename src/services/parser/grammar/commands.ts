@@ -191,12 +191,19 @@ function isBarePhrase(
   const isKnown = name.inStock || isGoods(name.name);
   return (
     !isKnown &&
-    ((place.start < name.start && !place.particle) ||
+    ((place.start < name.start &&
+      (!place.particle || name.name.includes(' '))) ||
       name.name
         .split(' ')
         .slice(0, -1)
         .some(word => /.[이가을를은는]$/.test(word)))
   );
+}
+
+/** `우유 계란 두부` with nothing between them may be three items, or one name. */
+function isBareList({name, amounts}: Entry): boolean {
+  const words = name && !name.inStock ? name.name.split(' ') : [];
+  return amounts.length === 0 && words.length > 2 && words.every(isGoods);
 }
 
 function actionOf(
@@ -303,6 +310,9 @@ export function readCommands(source: Source, statement: Statement): Commands {
     }
     if (
       !entry.name.slight &&
+      !entry.dates
+        .concat(previous?.dates ?? [])
+        .some(({date}) => date.day === null) &&
       !ADVERB.test(entry.name.name) &&
       !isNotGoods(entry.name.name)
     ) {
@@ -322,7 +332,9 @@ export function readCommands(source: Source, statement: Statement): Commands {
     // A place that is the subject or object is what the sentence is about.
     const isTopic = /^(?:subject|object)$/.test(entry.place?.particle ?? '');
     unread.push(
-      ...(entry.name && isBarePhrase(statement, entry) ? [entry.name] : []),
+      ...(entry.name && (isBarePhrase(statement, entry) || isBareList(entry))
+        ? [entry.name]
+        : []),
       ...(isRepeat ? entry.amounts : []),
       ...(isTopic && entry.place ? [entry.place] : []),
     );

@@ -106,6 +106,11 @@ function applyDateWords(source: Source, tokens: Token[]): Token[] {
     } else if (isCue(next, 'none') || isVerb(next, 'lack')) {
       result.push(asAside(token, 'manner'));
       index = ahead;
+    } else if (
+      !next &&
+      !tokens.some(it => it.kind === 'amount' || it.kind === 'verb')
+    ) {
+      result.push({...token, cue: 'howMuch'});
     } else if (token.cue === 'madeOn' && !token.particle) {
       result.push(asWord(token));
     } else if (
@@ -146,6 +151,7 @@ interface Setting {
   /** A name has been said in this sentence. */
   named: boolean;
   hasPastVerb: boolean;
+  correcting: boolean;
 }
 
 /** Whether a date with no date word is a deadline, a "when", or part of a name. */
@@ -159,7 +165,18 @@ function settleDate(
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   const {shape, particle, date, hasMonthAndDay} = token;
   const deadline: DateToken = {...token, shape: 'deadline'};
-  const isStated = particle === 'to' || particle === 'copula';
+  // `벌써 금요일이네` tells the day, where `아니 금요일이야` sets a date.
+  const isStated =
+    particle === 'to' ||
+    (particle === 'copula' && (setting.named || setting.correcting));
+  if (
+    particle === 'copula' &&
+    !isStated &&
+    shape !== 'deadline' &&
+    !source.asking
+  ) {
+    return asAside(token, 'when');
+  }
   const isLast = !next || next.kind === 'mark' || next.kind === 'place';
   const followsSlot = previous?.kind === 'amount' || previous?.kind === 'place';
   if (
@@ -214,10 +231,15 @@ function settleDate(
 }
 
 /** After this, every date left among the tokens is a deadline. */
-export function settleDates(source: Source, scanned: Token[]): Token[] {
+export function settleDates(
+  source: Source,
+  scanned: Token[],
+  correcting: boolean,
+): Token[] {
   const tokens = applyDateWords(source, scanned);
   const setting: Setting = {
     named: false,
+    correcting,
     hasPastVerb: tokens.some(it => it.kind === 'verb' && it.past),
   };
   const stores = tokens.some(

@@ -1,5 +1,7 @@
 import {
-  asWord,
+  particleOf,
+  phrase,
+  type VerbToken,
   isCue,
   isMark,
   isVerb,
@@ -7,6 +9,9 @@ import {
   stemOf,
   type Token,
 } from '../tokens';
+import {finalOf} from '../hangul';
+import {readNoun} from '../readers/word';
+import {canWrite} from './asides';
 import {isGoods} from '../words/goods';
 import {NOT_GOODS} from '../words/nouns';
 
@@ -49,6 +54,53 @@ function isIdleVerb(token: Token, previous: Token | undefined): boolean {
   );
 }
 
+const isWordLike = (token: Token | undefined): boolean =>
+  token?.kind === 'word' ||
+  (isCue(token, 'soft', 'person') && !particleOf(token));
+
+/** `관절해 2개`, `프로틴 바를 담아줘`: a verb where only a name can stand. */
+function standsForName(
+  source: Source,
+  token: VerbToken,
+  previous: Token | undefined,
+  next: Token | undefined,
+): boolean {
+  const isCounted = next?.kind === 'amount' && next.amount.kind === 'exact';
+  const isStored = next?.kind === 'place' || isVerb(next, 'put');
+  if (/^(?:earlier|describing|intended)$/.test(token.mood)) {
+    return (
+      (isCounted || isStored) &&
+      isUnfinished(source, previous) &&
+      token.mood === 'intended'
+    );
+  }
+  const isIdle =
+    !token.past ||
+    !/[ㅆ]/.test(
+      source.text.slice(token.start, token.end).split('').map(finalOf).join(''),
+    );
+  const isClosed =
+    /^(?:link|reason)$/.test(token.mood) ||
+    (canWrite(token) && token.mood !== 'plan' && token.end - token.start > 1) ||
+    isVerb(token, 'undo', 'show', 'do');
+  const isNamed =
+    previous?.kind === 'amount' ||
+    (previous?.kind === 'word' && !isUnfinished(source, previous));
+  const isGlued =
+    previous?.kind === 'word' &&
+    previous.end === token.start &&
+    !source.cramped;
+  if (token.guessed && isGlued) {
+    return true;
+  }
+  return (
+    isIdle &&
+    !isClosed &&
+    !isNamed &&
+    (isCounted || (token.guessed === true && isVerb(next, 'put')))
+  );
+}
+
 function isPiece(
   source: Source,
   token: Token,
@@ -65,6 +117,9 @@ function isPiece(
       /^[!&-][가-힣]/.test(source.text.slice(token.end, token.end + 2))
     );
   }
+  if (token.kind === 'verb' && standsForName(source, token, previous, next)) {
+    return true;
+  }
   if (isVerb(next, 'exist', 'remain') || isCue(next, 'where')) {
     return (
       token.kind === 'verb' &&
@@ -78,13 +133,13 @@ function isPiece(
     !token.amount.unit &&
     !token.role;
   if (
-    next?.kind !== 'word' &&
+    !isWordLike(next) &&
     !(isPortion && next?.kind === 'amount' && next.amount.kind === 'vague')
   ) {
     return false;
   }
   if (
-    next.kind === 'word' &&
+    next?.kind === 'word' &&
     (next.inStock || /^(?:from|at|to)$/.test(next.particle ?? ''))
   ) {
     return false;
@@ -110,8 +165,11 @@ function isPiece(
     }
     case 'cue':
       return (
-        isInside &&
-        (isCue(token, 'when') ||
+        (isInside ||
+          (isCue(token, 'greeting') &&
+            !source.text.startsWith('안녕', token.start) &&
+            !previous)) &&
+        (isCue(token, 'when', 'greeting', 'none') ||
           (isCue(token, 'person') && token.particle === 'topic'))
       );
     case 'aside':
@@ -119,6 +177,13 @@ function isPiece(
     default:
       return isPortion && (isInside || !isPlainWord(previous));
   }
+}
+
+function asNoun({text}: Source, {start, end}: Token): Token {
+  const noun = readNoun(text.slice(start, end), start);
+  return noun.particle === 'object'
+    ? noun
+    : {kind: 'word', ...phrase(start, end)};
 }
 
 /**
@@ -129,9 +194,7 @@ export function reclaimNamePieces(source: Source, tokens: Token[]): Token[] {
   const result: Token[] = [];
   tokens.forEach((token, index) => {
     const isName = isPiece(source, token, result[index - 1], tokens[index + 1]);
-    result.push(
-      isName ? {...asWord(token), stemEnd: token.end, particle: null} : token,
-    );
+    result.push(isName ? asNoun(source, token) : token);
   });
   return result;
 }

@@ -162,6 +162,7 @@ function settleWord(
         source.text.endsWith('가', word.end)
         ? [word]
         : [whole(word)];
+    case 'copula':
     case 'object':
       return next?.kind === 'word' && !next.particle && !isKnown
         ? [whole(word)]
@@ -175,9 +176,21 @@ function settleWord(
       if (isVerb) {
         return [asAside(word, 'reason')];
       }
-      // 수정과 2병, 바람과 함께.
+      // 수정과 2병, 바람과 함께, 도톰하고 귀여운 타월.
+      const isMidName =
+        previous?.kind === 'word' &&
+        !previous.particle &&
+        !source.text.startsWith('랑', word.end - 1);
+      if (
+        !isKnown &&
+        (leadsOn(tokens, index) ||
+          (isMidName && !source.text.startsWith('하', word.stemEnd)))
+      ) {
+        return [whole(word)];
+      }
       const joinsNothing =
         !next ||
+        next.kind === 'verb' ||
         next.kind === 'amount' ||
         next.kind === 'place' ||
         (next.kind === 'cue' && isCue(next, 'filler'));

@@ -108,8 +108,7 @@ function bareNumberContinues(
   if (next?.kind === 'name') {
     const later = amountAfter(tokens, index + 1);
     const isTerseList =
-      !later ||
-      isBareNumber(later) ||
+      (later && isBareNumber(later)) ||
       tokens.some(
         it =>
           it !== token &&
@@ -229,13 +228,7 @@ export function settleNumbers(source: Source, tokens: Token[]): Token[] {
       if (date) {
         settled = {...date, shape: 'deadline'};
       } else if (name && continuesName(source, name, tokens, index)) {
-        const runsOn =
-          next?.kind === 'name' &&
-          !token.particle &&
-          (!isBareNumber(token) ||
-            next.start === token.end ||
-            amountAfter(tokens, index + 1) !== undefined ||
-            isLarge(token));
+        const runsOn = next?.kind === 'name' && !token.particle;
         result.pop();
         settled = nameBetween(source, name.start, runsOn ? next : token);
         index += runsOn ? 1 : 0;

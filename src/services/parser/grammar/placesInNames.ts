@@ -1,4 +1,5 @@
 import {isMark, type PlaceToken, type Source, type Token} from '../tokens';
+import {isGoods} from '../words/goods';
 import {GOODS_FOR_PLACES} from '../words/places';
 import {isAdding, nameBetween, type Scene} from './names';
 
@@ -56,7 +57,17 @@ function startsName(
     return true;
   }
   if (hasOutright) {
-    return token.isState || isForPlace || sharesItemWithPlace(tokens, index);
+    const followsBrand =
+      previous?.kind === 'name' &&
+      !previous.particle &&
+      !previous.inStock &&
+      !isGoods(previous.name);
+    return (
+      token.isState ||
+      isForPlace ||
+      followsBrand ||
+      sharesItemWithPlace(tokens, index)
+    );
   }
   const isMidName =
     previous?.kind === 'name' &&

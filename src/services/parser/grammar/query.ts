@@ -1,5 +1,6 @@
 import type {Query} from '../reading';
 import {isCue, isVerb, type Source, type Token} from '../tokens';
+import {isGoods} from '../words/goods';
 import {dropBackground} from './background';
 import type {Clause} from './clauses';
 import {isNotGoods, readNames} from './commands';
@@ -9,7 +10,7 @@ import {isDateWord} from './deadlines';
 function speaksOfDates(token: Token): boolean {
   const isDuty =
     token.kind === 'verb' &&
-    /^(?:plan|question|unsure)$/.test(token.mood) &&
+    /^(?:plan|question|unsure|describing)$/.test(token.mood) &&
     isVerb(token, 'use');
   const isDeadline = token.kind === 'date' && token.shape === 'deadline';
   return (
@@ -25,7 +26,7 @@ export function readQuery(
   source: Source,
   clauses: Clause[],
   scanned: Token[],
-): Query {
+): Query | null {
   const said = clauses.flatMap(({tokens, verb}) =>
     verb ? [...tokens, verb] : tokens,
   );
@@ -51,10 +52,26 @@ export function readQuery(
       ? stocked
       : found
   ).map(({name}) => name);
-  const place = tokens.find(token => token.kind === 'place');
-  return {
-    names,
-    place: place?.place ?? null,
-    urgent: hasUrgentCue || (names.length === 0 && scanned.some(speaksOfDates)),
-  };
+  const place = tokens.find(token => token.kind === 'place')?.place ?? null;
+  const urgent =
+    hasUrgentCue || (names.length === 0 && scanned.some(speaksOfDates));
+  const looksFor = scanned.some(
+    it =>
+      isVerb(it, 'exist', 'remain', 'lack') ||
+      isCue(it, 'where') ||
+      isDateWord(it) ||
+      (it.kind === 'amount' && it.role === 'asks'),
+  );
+  // `오늘 날씨 어때?` is a question too, but not one about the stock.
+  const isAboutStock =
+    names.length > 0
+      ? looksFor ||
+        stocked.length > 0 ||
+        names.some(isGoods) ||
+        Boolean(place?.id)
+      : place !== null ||
+        urgent ||
+        (scanned.some(it => isCue(it, 'what')) &&
+          !scanned.some(it => it.kind === 'word' || isVerb(it, 'do', 'other')));
+  return isAboutStock ? {names, place, urgent} : null;
 }

@@ -96,7 +96,7 @@ function readCounted(
   from: number,
   numeral: Numeral,
 ): Candidate[] {
-  const {text, cramped} = source;
+  const {text} = source;
   const inDigits = /\d/.test(text.charAt(from)) || numeral.form === 'digits';
   const offer = (
     end: number,
@@ -122,7 +122,7 @@ function readCounted(
       const half = matchAt(HALF, text, end);
 
       return [
-        ...offer(end, numeral.value, unit, 2, inDigits || cramped ? 2 : 1),
+        ...offer(end, numeral.value, unit, 2, 2),
         ...(half ? offer(half.end, numeral.value + 0.5, unit, 2, 1) : []),
       ];
     });

@@ -26,7 +26,7 @@ const RECENT_DAYS = 30;
 const CENTURY = 2000;
 
 const FULL_DATE =
-  / ?(\d{4}|\d{2}) ?([-./]) ?(\d{1,2}) ?\2 ?(\d{1,2})(?!\d)일?/y;
+  / ?(\d{4}|\d{2}) ?([-./]) ?(\d{1,2}) ?\2 ?(\d{1,2})(?!\d)(?:일|\.(?=까지))?/y;
 const YEAR_MONTH = / ?(20\d\d)[-./](\d{1,2})(?!\d)/y;
 const MONTH_DAY = / ?(\d{1,2})(?:[/.-]| \/ |\. )(\d{1,2})(?!\d)일?/y;
 const PACKED_DATE = / ?(\d{4}|\d{2})?(\d\d)(\d\d)(?!\d)/y;

@@ -157,7 +157,7 @@ function candidatesFor(
   const marked = withParticles(source, bare).slice(1);
   // A place that is not the household's is one only when marked as such.
   const standsBare =
-    place.id !== null || /^(?:$|[\n,.:]| \d)/.test(text.slice(end, end + 2));
+    place.id !== null || /^(?:$|[\n,.:])/.test(text.slice(end, end + 2));
   return [...(standsBare ? [bare] : []), ...marked, ...pointed];
 }
 

@@ -133,7 +133,10 @@ function finish(text: string, progress: Progress): (Progress & {mood: Mood})[] {
     )
     .map(({end: next, value}) => ({
       ...progress,
-      mood: value.mood,
+      mood:
+        value.runsOn && /[는은]$/.test(text.slice(next, runOn(text, next)))
+          ? 'describing'
+          : value.mood,
       end: value.runsOn ? runOn(text, next) : next,
     }));
   const sequels = helpers < MOST_HELPERS ? SEQUELS[base]?.allAt(text, end) : [];
@@ -220,7 +223,7 @@ function gripsOf(
     past ||
     compound ||
     letters.length > 2 ||
-    /^[넣먹담버옮있없남추등보폐]|^사서/.test(letters);
+    /^[넣먹담버옮있없추등보폐]|^사서|^남음/.test(letters);
   const isFirm =
     FIRM_SENSES.includes(sense) ||
     (source.cramped && (past || mood === 'link'));

@@ -138,7 +138,7 @@ export function readStockNames(source: Source, start: number): Candidate[] {
 function fits(stem: string, particle: string): boolean {
   const isKnown = stem.length > 1 && isGoods(stem);
   if (
-    stem === '' ||
+    (stem === '' && !particle.startsWith('까지')) ||
     (!isKnown && LOOKALIKE_ENDINGS.of(stem + particle.charAt(0)))
   ) {
     return false;
@@ -150,7 +150,7 @@ function fits(stem: string, particle: string): boolean {
   if (
     stem.length === 1 &&
     !SHORT_GOODS.has(stem) &&
-    !/^[을를에으]/.test(particle)
+    !/^[을를에으까]/.test(particle)
   ) {
     return false;
   }
@@ -160,7 +160,7 @@ function fits(stem: string, particle: string): boolean {
     : !AFTER_CONSONANT.test(particle);
 }
 
-function splitParticle(letters: string, start: number): WordToken {
+export function readNoun(letters: string, start: number): WordToken {
   const end = start + letters.length;
   // 떡볶이랑 fails as 떡볶 + 이랑, and is then tried as 떡볶이 + 랑.
   for (let tail = letters; ;) {
@@ -186,7 +186,14 @@ const hasPastTense = (letters: string): boolean =>
   letters
     .split('')
     .some(letter => finalOf(letter) === 'ㅆ' && letter !== '있') ||
-  (/[었았엇앗햇겟됏]./.test(letters) && !letters.startsWith('햇'));
+  /.[엇앗햇겟됏][어음다네슴지는습]/.test(letters);
+
+/** 귀엽다, 길다. Loan words end in 다 only after a vowel or ㄴ: 소다, 판다. */
+function plainEnding(letters: string): ReturnType<typeof PREDICATES.of> {
+  const isPlain =
+    letters.endsWith('다') && !/^ㄴ?$/.test(finalOf(letters.slice(0, -1)));
+  return isPlain ? {length: 1, value: 'sentence'} : undefined;
+}
 
 /** Tells from its shape what a word in no list is: a noun, or some other verb. */
 function readUnknownWord(letters: string, start: number): Token {
@@ -194,10 +201,10 @@ function readUnknownWord(letters: string, start: number): Token {
   if (isGoods(letters) && letters.length > 1) {
     return {kind: 'word', ...phrase(start, end)};
   }
-  const word = splitParticle(letters, start);
+  const word = readNoun(letters, start);
   const ending = LOOKALIKE_ENDINGS.of(letters)
     ? undefined
-    : PREDICATES.of(letters);
+    : (PREDICATES.of(letters) ?? plainEnding(letters));
   const past = hasPastTense(letters);
   const isNoun =
     word.particle &&
@@ -242,7 +249,7 @@ export function readUnknown(
   let from = start;
   for (let at = start + 2; cramped && at < end; at++) {
     const joins = text.charAt(at - 1) === '랑' || text.endsWith('하고', at);
-    const word = joins ? splitParticle(text.slice(from, at), from) : null;
+    const word = joins ? readNoun(text.slice(from, at), from) : null;
     if (word?.particle === 'join') {
       tokens.push(word);
       from = at;

@@ -103,7 +103,7 @@ export const TIMES_OF_DAY = listOf(
 export const ROUGHLY = listOf('쯤 경 정도 께 날');
 
 export const DEADLINE_MARKERS = listOf(`
-  까지 까진 까정 까쥐 꺼지 가지만 전까지 안에 안에는 안으로 내에 내로 이내 중으로 중에 만료 마감
+  까지 까지인 인 까진 까정 까쥐 꺼지 가지만 전까지 안에 안에는 안으로 내에 내로 이내 중으로 중에 만료 마감
   기한 동안
 `);
 

@@ -35,6 +35,11 @@ export const LEADING_COUNTERS = setOf(
   '개 병 캔 팩 봉 봉지 박스 상자 마리 통 판 모 근 송이 포기 묶음 롤 망 줄 g kg ml L',
 );
 
+/** Counters that are told even when typed onto a word we do not know: 락토핏한통. */
+export const GLUED_COUNTERS = setOf(
+  '개 병 캔 팩 봉 봉지 박스 마리 통 판 단 근 송이 포기 롤 g kg ml L',
+);
+
 export const AMOUNT_SUFFIXES = grouped({
   each: '씩',
   size: '짜리 들이 입 입짜리 용량',

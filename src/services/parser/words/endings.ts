@@ -38,7 +38,7 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   },
   infinitive: {
     bare: '_',
-    done: '써 떠 쪄 음',
+    done: '써 떠 쪄 음 났어 났어요 났음 났다 낫어 낫음',
     present: '요 용 여 염 라 유 주삼',
     link: '서 서는 서요 가지고 갖고 가꼬 다가 다',
     plan: '야…',
@@ -47,7 +47,7 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   },
   stem: {
     present:
-      '는다 네 네요 다 당 라 삼 셈 소 구나 군 더라 더라고 더라고요 더라구요 거든 잖아 죠 는중 고있… 는중이…',
+      '는다 네 네요 다 당 라 삼 셈 소 구나 군 거든 잖아 죠 는중 고있… 는중이…',
     request:
       '기바랍니다 기바라요 기바래요 길바래 길바랍니다 기바람 도록해 도록하세요 도록해줘',
     link: '고 구 고요 구요 고서 고는 고나서 곤',
@@ -60,7 +60,8 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
     plan: '자 기 겠… 고싶… 고프… 고파 기로… 는게좋… 는게낫… 는거어때 는거깜빡… 는걸깜빡… 기싫… 기귀찮… 기만… 기전',
     negation:
       '지않… 진않… 지는않… 지도않… 지못… 진못… 지도못… 지마… 지말… 질않… 질못…',
-    hearsay: '는대 는대요 는다고… 는다던… 는다네 대 대요 재',
+    hearsay:
+      '더라 더라고 더라고요 더라구 더라구요 는대 는대요 는다고… 는다던… 는다네 대 대요 재',
     unsure: '거나 든 든지 는척… 는꿈… 는법… 는방법…',
   },
   clipped: {

@@ -58,8 +58,8 @@ export const VERBAL_NOUNS: Partial<Record<Sense, string>> = {
   change: '변경 수정 정정 연장 업데이트 설정',
   delete: '삭제 제거',
   undo: '취소 실행취소 캔슬 원상복구 복구 undo cancel',
-  record: '기록 입력 메모 처리 반영 표시 체크',
-  show: '조회 검색 확인',
+  record: '기록 입력 메모 처리 반영 표시',
+  show: '조회 검색 확인 체크',
   arrive: '도착 배송 배달',
 };
 
@@ -76,5 +76,5 @@ export const ACTIVITIES: Partial<Record<Sense, string>> = {
 export const HELPER_VERBS = {
   favour: '주다/죠/조/쥬/줭/주',
   plain:
-    '놓다/놔/나 노다 두다 버리다/부러 뿌다 오다 보다 치우다 드리다 있다 다놓다/다놔 다두다 다주다',
+    '놓다/놔 노다 두다 버리다/부러 뿌다 오다 보다 치우다 드리다 있다 다놓다/다놔 다두다 다주다',
 };
