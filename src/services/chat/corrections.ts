@@ -63,14 +63,14 @@ export function amendAddEvents(plan: StockPlan, card: LastCard): void {
 
 /** A bare place word or number is no correction: it needs 아니, 이야, 바꿔 or a date. */
 function soundsLikeCorrection(
-  {correcting}: Reading,
+  {correcting, stating}: Reading,
   {action, name, amount, place, date}: Command,
 ): boolean {
-  if (action === 'edit' || action === 'move') {
-    return name === null || correcting;
+  if (action === 'mention') {
+    return correcting || stating || (date !== null && !amount && !place);
   }
   return (
-    correcting || (action === 'mention' && date !== null && !amount && !place)
+    correcting || (name === null && (action === 'edit' || action === 'move'))
   );
 }
 
@@ -137,6 +137,12 @@ export function correctionOf(turn: Turn, reading: Reading): Draft | null {
       : null;
   }
 
+  // With no 아니, `냉장고로 옮겨줘` and `우유는 내일까지야` are further steps.
+  if (!reading.correcting && (said.action === 'move' || said.name !== null)) {
+    return said.name === null && targets.length === 1
+      ? {commands: [{...said, name: target.name}], unread, corrects: null}
+      : null;
+  }
   const swapsVerb =
     /^(?:use|discard)$/.test(said.action) &&
     /^(?:use|discard)$/.test(target.action);

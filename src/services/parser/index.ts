@@ -147,9 +147,10 @@ export function parseMessage(message: string, context: ParseContext): Reading {
     commands: [],
     query: null,
     signal,
-    correcting:
-      opening.correcting ||
-      tokens.some(it => particleOf(it) === 'copula' || particleOf(it) === 'to'),
+    correcting: opening.correcting,
+    stating: tokens.some(
+      it => particleOf(it) === 'copula' || particleOf(it) === 'to',
+    ),
     rejectedName,
     unreal: has('unreal') || has('query') || denies,
     unread: [],

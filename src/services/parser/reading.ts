@@ -28,8 +28,10 @@ export interface Reading {
   commands: Command[];
   query: Query | null;
   signal: Signal | null;
-  /** The message sets something right: 아니…, …말고, …이야. */
+  /** The message takes something back: 아니…, …말고. */
   correcting: boolean;
+  /** It says what something is or should be: 3개야, 냉동실로. */
+  stating: boolean;
   /** The 사과 of `사과 말고 배`, or of `사과 취소`. */
   rejectedName: string | null;
   /** A negation, question, plan or hearsay, which must never be written. */

@@ -10,6 +10,7 @@ import {
   readUnknown,
 } from './readers/word';
 import type {Candidate, Grip, Source, Token} from './tokens';
+import {isGoods, LONGEST_GOODS} from './words/goods';
 import {INSEPARABLE} from './words/nouns';
 
 /** One way to have read the text up to some point. */
@@ -61,7 +62,11 @@ function gripsOf(
   const startsClearly =
     token.kind === 'verb' ||
     /^\d/.test(letters) ||
-    (token.kind === 'date' && /^\S\S/.test(letters));
+    (token.kind === 'date' && /^\S\S/.test(letters)) ||
+    (token.kind === 'amount' &&
+      isGoods(
+        text.slice(Math.max(0, token.start - LONGEST_GOODS), token.start),
+      ));
   const loosen = (grip: Grip): Grip => (grip === 2 ? 1 : grip);
   return [
     startsClearly ? left : loosen(left),

@@ -34,6 +34,8 @@ export const SHORT_GOODS = setOf(
   `${SHORT_HEADS} 밤 감 물 술 굴 닭 쑥 엿 잣 껌 솜 전 갓 알 약 빗 컵 쌈 배 무 파 깨 차 게 회 초 마 조`,
 );
 
+export const LONGEST_GOODS = 6;
+
 export function isGoods(name: string): boolean {
   const word = name.slice(name.lastIndexOf(' ') + 1);
   return (
