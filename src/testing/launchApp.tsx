@@ -116,7 +116,10 @@ export async function launchApp({
   await start();
 
   const press: RunningApp['press'] = target =>
-    perform(() => fireEvent.press(target));
+    perform(() => {
+      // Not returned: the handler may be waiting for the clock to move.
+      fireEvent.press(target);
+    });
 
   return {
     device,

@@ -36,9 +36,9 @@ const en = {
   historyFailed: "Couldn't load earlier messages.",
   notSaved: 'Not saved yet',
   unnamed: 'No name yet',
-  unplaced: 'No place yet',
+  datePrompt: 'How long will it keep?',
   addDate: 'Add date',
-  addDateTo: (name: string): string => `Add a date to ${name}`,
+  addDateTo: (name: string): string => `Add date to ${name}`,
   marks: {
     usedUp: 'None left',
     removed: 'Taken back out',
@@ -79,7 +79,7 @@ const ko: typeof en = {
   historyFailed: '이전 대화를 불러오지 못했어요.',
   notSaved: '아직 저장 전',
   unnamed: '이름 미정',
-  unplaced: '장소 미정',
+  datePrompt: '언제까지 보관할까요?',
   addDate: '날짜 추가',
   addDateTo: name => `${name} 날짜 추가`,
   marks: {

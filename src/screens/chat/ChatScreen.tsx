@@ -57,12 +57,13 @@ export function ChatScreen({navigation}: TabProps<'Chat'>): ReactElement {
     return send(text);
   }
 
+  // The views that take it are never flattened, so raising it moves no children.
   const shield = shielded && styles.shielded;
   return (
     <TabScreen title={common.appName}>
       <ParserBanner />
       <ChatActionsContext value={actions}>
-        <View style={[styles.conversation, shield]}>
+        <View collapsable={false} style={[styles.conversation, shield]}>
           <MessageList ref={list} waiting={waiting} />
         </View>
         <View style={styles.dock}>
@@ -71,7 +72,7 @@ export function ChatScreen({navigation}: TabProps<'Chat'>): ReactElement {
               <ErrorNotice message={failure} onDismiss={dismissFailure} />
             </View>
           ) : (
-            <View style={shield}>
+            <View collapsable={false} style={shield}>
               <Suggestions />
             </View>
           )}

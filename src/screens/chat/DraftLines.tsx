@@ -5,7 +5,7 @@ import {SPACE} from '../../constants/layout';
 import {useText} from '../../context/LanguageContext';
 import {useToday} from '../../context/TodayContext';
 import type {DraftLine} from '../../types/chat';
-import {lotFacts, spokenFacts} from './lotFacts';
+import {cardLabel, lotFacts} from './lotFacts';
 import {LotPanel} from './LotPanel';
 import {LotSummary} from './LotSummary';
 
@@ -22,7 +22,7 @@ export function DraftLines({draft}: {draft: DraftLine[]}): ReactElement {
             accessible
             role="group"
             testID="item-draft"
-            aria-label={`${text.chat.notSaved}, ${spokenFacts(facts, text)}`}
+            aria-label={`${text.chat.notSaved}, ${cardLabel(facts, null, [])}`}
             style={styles.line}>
             {index === 0 && (
               <AppText size="caption" ink="amber" bold>

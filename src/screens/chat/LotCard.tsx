@@ -8,9 +8,10 @@ import {useStore} from '../../context/ServicesContext';
 import {useToday} from '../../context/TodayContext';
 import {useActiveItem} from '../../context/useActiveItem';
 import type {ChatMessage, LotView} from '../../types/chat';
+import {daysUntil} from '../../utils/days';
 import {missesReminder} from '../../utils/reminders';
 import {useChatActions} from './ChatActions';
-import {lotFacts, spokenFacts} from './lotFacts';
+import {cardLabel, lotFacts} from './lotFacts';
 import {LotSummary, type Remark} from './LotSummary';
 
 interface Props {
@@ -23,10 +24,11 @@ interface Props {
 /** A lot as its message showed it, with a word on what has become of it. */
 export function LotCard({message, lot, change}: Props): ReactElement {
   const text = useText();
+  const today = useToday();
   const {openItem, report} = useChatActions();
   const item = useActiveItem(lot.itemId);
   const before = change?.before ?? null;
-  const facts = lotFacts(lot, before, useToday(), text);
+  const facts = lotFacts(lot, before, today, text);
 
   // Once the date has been changed, this card no longer speaks for it.
   const liveDate = item?.date === lot.date ? lot.date : null;
@@ -72,10 +74,11 @@ export function LotCard({message, lot, change}: Props): ReactElement {
   return (
     <Touchable
       testID={change ? 'item-card' : 'item-answer'}
-      aria-label={[
-        spokenFacts(facts, text),
-        ...remarks.map(it => it.text),
-      ].join(', ')}
+      aria-label={cardLabel(
+        facts,
+        liveDate && text.common.daysLeft(daysUntil(liveDate, today)),
+        remarks.map(it => it.text),
+      )}
       onPress={() => openItem(lot.itemId)}
       onLongPress={() => report(message)}
       style={styles.card}>

@@ -93,10 +93,12 @@ export function LotSummary({
           </View>
         )}
       </View>
-      <View style={styles.line}>
-        <Detail icon="place" fact={place} />
-        {badge}
-      </View>
+      {place && (
+        <View style={styles.line}>
+          <Detail icon="kitchen" fact={place} />
+          {badge}
+        </View>
+      )}
       {date && <Detail icon="event" fact={date} />}
       {memo && <Detail icon="notes" fact={memo} />}
       {remarks.map(({icon, ink, text}) => (

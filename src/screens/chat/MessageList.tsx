@@ -1,4 +1,5 @@
 import {
+  memo,
   type ReactElement,
   type Ref,
   useImperativeHandle,
@@ -34,7 +35,7 @@ interface Props {
 }
 
 /** Inverted: the newest message is first in the data and lowest on the screen. */
-export function MessageList({waiting, ref}: Props): ReactElement {
+function List({waiting, ref}: Props): ReactElement {
   const styles = useStyles();
   const {chat, common} = useText();
   const {messages, older, loadOlder} = useHistory();
@@ -107,6 +108,8 @@ export function MessageList({waiting, ref}: Props): ReactElement {
     </View>
   );
 }
+
+export const MessageList = memo(List);
 
 const useStyles = paletteStyles(palette => ({
   frame: {flex: 1},

@@ -20,7 +20,7 @@ export function ParserBanner(): ReactElement {
         size="small"
         ink={ink}
       />
-      <AppText size="caption" ink={ink} style={styles.text}>
+      <AppText size="caption" ink={ink} numberOfLines={1} style={styles.text}>
         {chat.banner[status]}
       </AppText>
     </View>

@@ -1,13 +1,22 @@
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Chip} from '../../components/Chip';
 import {ChipRow} from '../../components/ChipRow';
 import {SPACE} from '../../constants/layout';
 import {useText} from '../../context/LanguageContext';
-import type {CardLine, ChatMessage} from '../../types/chat';
+import {useActiveItem} from '../../context/useActiveItem';
+import type {CardLine, ChatMessage, LotView} from '../../types/chat';
 import {AnswerChips} from './AnswerChips';
 import {LotCard} from './LotCard';
 import {LotPanel} from './LotPanel';
+
+interface ChipsProps {
+  line: CardLine;
+  lot: LotView;
+  /** Whether date chips wait behind one chip, to keep a long card short. */
+  folds: boolean;
+}
 
 interface Props {
   message: ChatMessage;
@@ -16,45 +25,65 @@ interface Props {
   live: boolean;
 }
 
-function offersDates({after, chips, before}: CardLine): boolean {
-  const tookSome = before && after && after.quantity < before.quantity;
-  return chips.length > 0 && after?.date === null && !tookSome;
+function offersDates({before, chips}: CardLine): boolean {
+  return before === null && chips.length > 0;
+}
+
+function LineChips({line, lot, folds}: ChipsProps): ReactElement | null {
+  const {chat} = useText();
+  const item = useActiveItem(lot.itemId);
+  const [folded, setFolded] = useState(folds);
+
+  if (!offersDates(line)) {
+    return (
+      <View style={styles.chips}>
+        <AnswerChips chips={line.chips} />
+      </View>
+    );
+  }
+  // A card stays live through its corrections, one of which may be the date.
+  if (item?.date !== null) {
+    return null;
+  }
+  return (
+    <View style={styles.chips}>
+      {folded ? (
+        <ChipRow>
+          <Chip
+            icon="add"
+            label={chat.addDate}
+            aria-label={chat.addDateTo(lot.name)}
+            onPress={() => setFolded(false)}
+          />
+        </ChipRow>
+      ) : (
+        <>
+          <AppText size="caption" ink="secondary" style={styles.prompt}>
+            {chat.datePrompt}
+          </AppText>
+          <AnswerChips chips={line.chips} />
+        </>
+      )}
+    </View>
+  );
 }
 
 export function SavedLines({message, lines, live}: Props): ReactElement {
-  const {chat} = useText();
-  const [unfolded, setUnfolded] = useState<CardLine | null>(null);
   const folds = lines.filter(offersDates).length > 1;
-
-  function chipsOf(line: CardLine, name: string): ReactElement {
-    return folds && offersDates(line) && line !== unfolded ? (
-      <ChipRow>
-        <Chip
-          icon="add"
-          label={chat.addDate}
-          aria-label={chat.addDateTo(name)}
-          onPress={() => setUnfolded(line)}
-        />
-      </ChipRow>
-    ) : (
-      <AnswerChips chips={line.chips} />
-    );
-  }
-
   return (
     <LotPanel>
-      {lines.flatMap((line, index) => {
+      {lines.flatMap(line => {
         const {before, after, notes, chips} = line;
         const lot = after ?? before;
         return lot ? (
-          <View key={index}>
+          <View key={lot.itemId}>
             <LotCard
               message={message}
               lot={lot}
               change={{before, notes, removed: after === null}}
             />
             {live && chips.length > 0 && (
-              <View style={styles.chips}>{chipsOf(line, lot.name)}</View>
+              <LineChips line={line} lot={lot} folds={folds} />
             )}
           </View>
         ) : (
@@ -71,4 +100,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingBottom: SPACE.sm,
   },
+  prompt: {marginTop: SPACE.xs},
 });

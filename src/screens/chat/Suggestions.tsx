@@ -10,15 +10,18 @@ import {ExampleChips} from './ExampleChips';
 /** The chips over the field: an open question that has scrolled up, or examples. */
 export function Suggestions(): ReactElement | null {
   const {chat} = useText();
-  const latest = useStore(({messages}) => messages[0]);
+  // The greeting and a question in the last bubble have chips of their own.
+  const needless = useStore(
+    ({messages: [latest], dialogue}) =>
+      !latest || latest.id === dialogue.question?.messageId,
+  );
   const question = useStore(({messages, dialogue}) =>
     dialogue.question
       ? messages.find(({id}) => id === dialogue.question?.messageId)
       : undefined,
   );
 
-  // The greeting and a question in the last bubble have chips of their own.
-  if (!latest || question === latest) {
+  if (needless) {
     return null;
   }
   return (

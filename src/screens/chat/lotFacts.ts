@@ -14,7 +14,7 @@ export interface Fact {
 export interface LotFacts {
   name: Fact;
   quantity?: Fact;
-  place: Fact;
+  place?: Fact;
   date?: Fact;
   memo?: Fact;
 }
@@ -46,7 +46,7 @@ export function lotFacts(
     quantity: optional('', ({quantity, unit}) =>
       quantity === null ? null : quantityLabel(quantity, unit ?? ''),
     ),
-    place: fact(({place}) => (place ? placeLabel(place, text) : chat.unplaced)),
+    place: optional('', ({place}) => place && placeLabel(place, text)),
     date: optional(
       stock.dateKinds.none,
       ({date, dateKind}) =>
@@ -56,7 +56,25 @@ export function lotFacts(
   };
 }
 
-export function spokenFacts(facts: LotFacts, {chat}: InterfaceText): string {
+/** A card's name: the words on it, in their order, so that voice control finds it. */
+export function cardLabel(
+  {name, quantity, place, date, memo}: LotFacts,
+  badge: string | null,
+  remarks: string[],
+): string {
+  const shown = (fact: Fact | undefined): string | undefined =>
+    fact?.was === undefined ? fact?.value : `${fact.was} → ${fact.value}`;
+  return [
+    ...[name, quantity, place].map(shown),
+    badge,
+    ...[date, memo].map(shown),
+    ...remarks,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function spokenFacts(facts: LotFacts, {chat}: InterfaceText): string {
   const {name, quantity, place, date, memo} = facts;
   return [name, quantity, place, date, memo]
     .flatMap(fact => fact ?? [])

@@ -6,11 +6,15 @@ import {dayOf} from '../../utils/days';
 import {failureLabel} from '../../utils/labels';
 import {spokenReply} from './lotFacts';
 
+/** Most replies come sooner, and a bubble shown for less would only flicker. */
+const NOTICEABLE_MS = 400;
+
 export interface Outgoing {
   text: string;
 }
 
 interface Outbox {
+  /** Messages whose reply is taking long enough to be noticed. */
   waiting: Outgoing[];
   /** Why the latest message was not saved. */
   failure: string | null;
@@ -47,9 +51,15 @@ export function useOutbox(): Outbox {
   const send = useCallback(
     async (text: string): Promise<boolean> => {
       const outgoing = {text};
-      setWaiting(others => [...others, outgoing]);
+      const timer = setTimeout(
+        () => setWaiting(others => [...others, outgoing]),
+        NOTICEABLE_MS,
+      );
       const saved = await receive(chat.send(text));
-      setWaiting(all => all.filter(other => other !== outgoing));
+      clearTimeout(timer);
+      setWaiting(all =>
+        all.includes(outgoing) ? all.filter(other => other !== outgoing) : all,
+      );
       return saved;
     },
     [chat, receive],
