@@ -12,6 +12,8 @@ function indexOf(items: readonly Item[]): Map<string, Item> {
 }
 
 /** Undefined once the item has left the stock. */
-export function useActiveItem(itemId: string): Item | undefined {
-  return useStore(({items}) => indexOf(items).get(itemId));
+export function useActiveItem(itemId: string | undefined): Item | undefined {
+  return useStore(({items}) =>
+    itemId ? indexOf(items).get(itemId) : undefined,
+  );
 }

@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import type {Item, UsageEvent} from '../types/stock';
 import {missesReminder} from '../utils/reminders';
 import {useObserved, useServices, useStore} from './ServicesContext';
+import {useActiveItem} from './useActiveItem';
 import {type Loaded, useArchive} from './useArchive';
 
 interface ItemRecord extends Omit<Loaded<unknown>, 'value'> {
@@ -9,10 +10,6 @@ interface ItemRecord extends Omit<Loaded<unknown>, 'value'> {
   item: Item | null | undefined;
   usage: UsageEvent[] | undefined;
   reminderMissed: boolean;
-}
-
-export function useActiveItem(itemId: string | undefined): Item | undefined {
-  return useStore(({items}) => items.find(({id}) => id === itemId));
 }
 
 export function useItemRecord(itemId: string): ItemRecord {

@@ -1,7 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {StackScreen} from '../../components/StackScreen';
 import {useText} from '../../context/LanguageContext';
-import {useActiveItem} from '../../context/useItemRecord';
+import {useActiveItem} from '../../context/useActiveItem';
 import {usePlaceChoices} from '../../context/usePlaces';
 import type {StackProps} from '../../navigation/routes';
 import {newLot} from '../../utils/itemDraft';
