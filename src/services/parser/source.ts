@@ -11,7 +11,7 @@ export function sourceOf(message: string, context: ParseContext): Source {
   return {
     ...context,
     typed,
-    text: typed.replace(/[A-Z]/g, letter => letter.toLowerCase()),
+    text: typed.replace(/[A-ZÀ-ÞΑ-ΩА-Я]+/g, letters => letters.toLowerCase()),
     cramped:
       words === 1
         ? typed.length > 4

@@ -114,22 +114,21 @@ export type Token =
   | AsideToken
   | MarkToken;
 
-/**
- * How safely a token's edge can be told without a space. Two tokens may touch
- * when their grips add up to 2, and an unknown word has none.
- */
-export type Grip = 0 | 1 | 2;
-
-export interface Candidate {
-  token: Token;
-  left: Grip;
-  right: Grip;
-}
-
-export type Reader = (source: Source, start: number) => Candidate[];
-
 export function phrase(start: number, end: number): Phrase {
   return {start, end, stemEnd: end, particle: null};
+}
+
+export function wordBetween(start: number, end: number): WordToken {
+  return {kind: 'word', start, end, stemEnd: end, particle: null};
+}
+
+/** A verb that describes the word after it: 먹는, 산, 먹을. */
+export function leadsName(token: Token | undefined): boolean {
+  return hasMood(token, 'describing', 'earlier', 'intended');
+}
+
+export function hasMood(token: Token | undefined, ...moods: Mood[]): boolean {
+  return token?.kind === 'verb' && moods.includes(token.mood);
 }
 
 export function particleOf(token: Token | undefined): Particle | null {

@@ -4,9 +4,12 @@ export interface Match<T> {
 }
 
 interface Node<T> {
-  next: Map<string, Node<T>>;
+  next: Map<number, Node<T>>;
   values: T[];
 }
+
+const SPACE = 32;
+const NO_MATCHES: readonly never[] = [];
 
 const newNode = <T>(): Node<T> => ({next: new Map(), values: []});
 
@@ -17,36 +20,48 @@ export function split(list: string): string[] {
 
 /** Finds words in a text however they are spaced: 다음주, 다음 주. */
 export class WordList<T> {
+  readonly words: readonly string[];
   private readonly root = newNode<T>();
 
   constructor(entries: readonly (readonly [string, T])[]) {
-    for (const [word, value] of entries) {
+    this.words = entries.map(entry => entry[0]);
+    entries.forEach(entry => {
+      const word = entry[0];
       let node = this.root;
-      for (const letter of word.split('')) {
-        const child = node.next.get(letter) ?? newNode<T>();
-        node.next.set(letter, child);
+      for (let at = 0; at < word.length; at++) {
+        const child = node.next.get(word.charCodeAt(at)) ?? newNode<T>();
+        node.next.set(word.charCodeAt(at), child);
         node = child;
       }
-      node.values.push(value);
-    }
+      node.values.push(entry[1]);
+    });
+  }
+
+  /** The letters that its words begin with. */
+  initials(): string {
+    return String.fromCharCode(...this.root.next.keys());
   }
 
   /** Shortest first. */
-  allAt(text: string, start: number): Match<T>[] {
-    const matches: Match<T>[] = [];
+  allAt(text: string, start: number): readonly Match<T>[] {
+    let matches: Match<T>[] | undefined;
     let node: Node<T> | undefined = this.root;
     for (let at = start; node && at < text.length; at++) {
-      const letter = text.charAt(at);
-      if (letter !== ' ') {
-        node = node.next.get(letter);
-        node?.values.forEach(value => matches.push({end: at + 1, value}));
+      const code = text.charCodeAt(at);
+      if (code !== SPACE) {
+        node = node.next.get(code);
+        for (let index = 0; node && index < node.values.length; index++) {
+          (matches ??= []).push({end: at + 1, value: node.values[index] as T});
+        }
       }
     }
-    return matches;
+    return matches ?? NO_MATCHES;
   }
 
+  /** The longest. */
   at(text: string, start: number): Match<T> | undefined {
-    return this.allAt(text, start).pop();
+    const matches = this.allAt(text, start);
+    return matches[matches.length - 1];
   }
 }
 
@@ -80,18 +95,26 @@ export function numbered(groups: Record<number, string>): WordList<number> {
 /** Finds the longest entry that a word ends with. */
 export class SuffixList<T> {
   private readonly values: Map<string, T>;
-  private readonly longest: number;
+  /** For each last letter, the length of the longest entry that ends in it. */
+  private readonly longest = new Map<string, number>();
 
   constructor(entries: readonly (readonly [string, T])[]) {
     this.values = new Map(entries);
-    this.longest = Math.max(...entries.map(([suffix]) => suffix.length));
+    this.values.forEach((_, suffix) => {
+      const last = suffix.slice(-1);
+      this.longest.set(
+        last,
+        Math.max(suffix.length, this.longest.get(last) ?? 0),
+      );
+    });
   }
 
   of(word: string): {length: number; value: T} | undefined {
-    for (let n = Math.min(this.longest, word.length); n > 0; n--) {
-      const value = this.values.get(word.slice(-n));
+    const longest = this.longest.get(word.charAt(word.length - 1)) ?? 0;
+    for (let length = Math.min(longest, word.length); length > 0; length--) {
+      const value = this.values.get(word.slice(-length));
       if (value !== undefined) {
-        return {length: n, value};
+        return {length, value};
       }
     }
     return undefined;
@@ -104,4 +127,25 @@ export function suffixesOf(list: string): SuffixList<string> {
 
 export function setOf(list: string): ReadonlySet<string> {
   return new Set(split(list));
+}
+
+export interface PatternMatch {
+  end: number;
+  groups: RegExpExecArray;
+}
+
+/** Matches a sticky pattern at one point of the text. */
+export function matchAt(
+  pattern: RegExp,
+  text: string,
+  start: number,
+): PatternMatch | undefined {
+  pattern.lastIndex = start;
+  const groups = pattern.exec(text);
+  return groups ? {end: pattern.lastIndex, groups} : undefined;
+}
+
+/** A group of digits as a number, and 0 when it did not match. */
+export function numberIn({groups}: PatternMatch, group: number): number {
+  return Number(groups[group] ?? 0);
 }

@@ -50,7 +50,7 @@ const leadsName = (token: Token | undefined): boolean =>
   /^(?:describing|earlier|intended)$/.test(token.mood);
 
 const isPronoun = (source: Source, token: Token | undefined): boolean =>
-  token?.kind === 'cue' && PRONOUNS.test(stemOf(source, token));
+  token?.kind === 'cue' && PRONOUNS.has(stemOf(source, token));
 
 /** 엄마가 준 김치 is 김치, but 다진 마늘 and 갈아 만든 배 are whole names. */
 function settleModifier(

@@ -1,4 +1,4 @@
-import {readNoun} from '../readers/word';
+import {readNoun} from '../readers/unknownWord';
 import {isCue, particleOf, type Source, stemOf, type Token} from '../tokens';
 import {GLUED_COUNTERS} from '../words/counters';
 import {isGoods} from '../words/goods';

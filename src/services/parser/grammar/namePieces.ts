@@ -10,7 +10,7 @@ import {
   type Token,
 } from '../tokens';
 import {finalOf} from '../hangul';
-import {readNoun} from '../readers/word';
+import {readNoun} from '../readers/unknownWord';
 import {canWrite} from './asides';
 import {isGoods} from '../words/goods';
 import {NOT_GOODS} from '../words/nouns';

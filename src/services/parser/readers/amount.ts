@@ -1,52 +1,84 @@
 import {MEASURES} from '../../../constants/units';
 import type {Amount} from '../../../types/command';
 import {toHundredths} from '../../../utils/quantity';
-import {
-  type AmountToken,
-  asAside,
-  type Candidate,
-  type Grip,
-  phrase,
-  type Source,
-} from '../tokens';
-import type {Match} from '../wordList';
+import {type AmountToken, asAside} from '../tokens';
+import {type Match, matchAt} from '../wordList';
 import {
   AMOUNT_SUFFIXES,
   COUNTERS,
   DOUBTFUL_COUNTERS,
   OTHER_COUNTERS,
+  SINO_COUNTERS,
   SPECIFICATIONS,
 } from '../words/counters';
 import {PORTIONS} from '../words/numerals';
 import {PARTICLES} from '../words/particles';
-import {matchAt, type Numeral, readNumbers} from './number';
-import {withParticles} from './particle';
+import {
+  isDigitAt,
+  type Numeral,
+  NUMERAL_INITIALS,
+  pastSpace,
+  readNumbers,
+} from './number';
+import type {Cursor, Grip, Reader} from './reader';
 
-const MINUS = /-|마이너스/y;
-const TIMES = /[x×*]/y;
-const HALF = / ?반/y;
+const ROUNDING_ERROR = 1e-6;
+const SMALLEST_SPELT_PRICE = 100;
+/** A minus sign, or the × of `콜라 500ml x3`. */
+const SIGN = /(-(?! )|마이너스)|[-x×*]/y;
 const MINUTES = / ?\d+ ?분/y;
-const LATIN = /[a-z]/;
+const LATIN_WORD = /^[a-z][a-wyz]$/;
+/** Before a digit: a longer number, or a model name such as B12 or No.1. */
+const INSIDE_CODE = /[a-z\d]$|[a-z\d][./]$/;
+
+/** A number as it was found, before any counter. */
+interface Count {
+  cursor: Cursor;
+  /** Where its first figure is. */
+  from: number;
+  numeral: Numeral;
+  inDigits: boolean;
+}
+
+function amountToken(
+  start: number,
+  end: number,
+  amount: Amount,
+  inDigits: boolean,
+  role: AmountToken['role'],
+): AmountToken {
+  return {
+    kind: 'amount',
+    start,
+    end,
+    stemEnd: end,
+    particle: null,
+    amount,
+    inDigits,
+    role,
+  };
+}
 
 /** Falls back on the small unit when two decimals cannot hold the value. */
 function exact(value: number, unit: string | null): Amount {
   const measure = unit ? MEASURES.get(unit) : undefined;
-  const isRounded = Math.abs(toHundredths(value) - value * 100) > 1e-6;
   const fine = value * (measure?.size ?? 1);
-  return measure && isRounded && Math.abs(fine - Math.round(fine)) < 1e-6
+  const isRounded =
+    Math.abs(toHundredths(value) - value * 100) > ROUNDING_ERROR;
+  return measure &&
+    isRounded &&
+    Math.abs(fine - Math.round(fine)) < ROUNDING_ERROR
     ? {kind: 'exact', quantity: toHundredths(fine), unit: measure.base}
     : {kind: 'exact', quantity: toHundredths(value), unit};
 }
 
 function takesCounter(
-  text: string,
-  start: number,
-  numeral: Numeral,
-  counter: Match<string>,
+  {cursor, from, numeral}: Count,
+  {end, value: unit}: Match<string>,
 ): boolean {
-  const {end, value: unit} = counter;
-  const spaced = text.charAt(numeral.end) === ' ';
-  if (LATIN.test(text.charAt(end - 1)) && /[a-wyz]/.test(text.charAt(end))) {
+  const {text} = cursor.source;
+  const isSpaced = text.charAt(numeral.end) === ' ';
+  if (LATIN_WORD.test(text.slice(end - 1, end + 1))) {
     return false;
   }
   if (numeral.form === 'digits') {
@@ -54,163 +86,168 @@ function takesCounter(
   }
   if (numeral.form === 'sino') {
     // Below ten, things are counted in native numbers: 이모 is no two 모.
-    const isSpelt = spaced && text.charAt(start) !== '이';
-    const isSinoUnit = MEASURES.has(unit) || unit === '인분';
-    const isLong = numeral.end - start > 1 || unit === '개';
-    return isSinoUnit || isSpelt || (numeral.value >= 10 && isLong);
+    const isDictated = isSpaced && text.charAt(from) !== '이';
+    const isLong = numeral.end - from > 1 || unit === '개';
+    return (
+      SINO_COUNTERS.has(unit) || isDictated || (numeral.value >= 10 && isLong)
+    );
   }
-  return (
-    spaced || !(DOUBTFUL_COUNTERS.has(unit) || text.charAt(end - 1) === '게')
-  );
+  return isSpaced || !DOUBTFUL_COUNTERS.has(text.slice(numeral.end, end));
 }
 
-function withSuffixes(
-  source: Source,
-  base: Candidate,
-  token: AmountToken,
-): Candidate[] {
-  const suffixed = AMOUNT_SUFFIXES.allAt(source.text, token.end).map(
-    ({end, value}): Candidate => {
-      const unit = 'unit' in token.amount ? token.amount.unit : null;
-      return {
-        ...base,
-        right:
-          value === 'size' && !source.text.endsWith('짜리', end)
-            ? 1
-            : base.right,
-        token: {
-          ...token,
-          ...phrase(token.start, end),
-          role: value === 'each' || value === 'size' ? value : null,
-          amount: value === 'vague' ? {kind: 'vague', unit} : token.amount,
-        },
-      };
-    },
-  );
-  return [base, ...suffixed].flatMap(it => withParticles(source, it));
-}
-
-function readCounted(
-  source: Source,
-  start: number,
-  from: number,
-  numeral: Numeral,
-): Candidate[] {
-  const {text} = source;
-  const inDigits = /\d/.test(text.charAt(from)) || numeral.form === 'digits';
-  const offer = (
-    end: number,
-    value: number,
-    unit: string | null,
-    left: Grip,
-    right: Grip,
-  ): Candidate[] => {
-    const amount: Amount =
-      numeral.form === 'vague' ? {kind: 'vague', unit} : exact(value, unit);
-    const token: AmountToken = {
-      kind: 'amount',
-      ...phrase(start, end),
-      amount,
+function offerAmount(
+  count: Count,
+  end: number,
+  value: number,
+  unit: string | null,
+  left: Grip,
+  right: Grip,
+): void {
+  const {cursor, from, numeral, inDigits} = count;
+  const {source, start} = cursor;
+  const vague: Amount = {kind: 'vague', unit};
+  const amount = numeral.form === 'vague' ? vague : exact(value, unit);
+  const role = source.text.charAt(from) === '몇' ? 'asks' : null;
+  cursor.offer(amountToken(start, end, amount, inDigits, role), left, right, 2);
+  AMOUNT_SUFFIXES.allAt(source.text, end).forEach(suffix => {
+    const said = suffix.value;
+    const token = amountToken(
+      start,
+      suffix.end,
+      said === 'vague' ? vague : amount,
       inDigits,
-      role: text.charAt(from) === '몇' ? 'asks' : null,
-    };
-    return withSuffixes(source, {token, left, right}, token);
-  };
-  const counted = COUNTERS.allAt(text, numeral.end)
-    .filter(counter => takesCounter(text, from, numeral, counter))
-    .flatMap(({end, value: unit}) => {
-      const half = matchAt(HALF, text, end);
-
-      return [
-        ...offer(end, numeral.value, unit, 2, 2),
-        ...(half ? offer(half.end, numeral.value + 0.5, unit, 2, 1) : []),
-      ];
-    });
-  const standsAlone = inDigits || numeral.form === 'free';
-  if (!standsAlone) {
-    return counted;
-  }
-  const left = inDigits || numeral.end - from > 1 ? 2 : 1;
-  const half = inDigits ? undefined : matchAt(HALF, text, numeral.end);
-  return [
-    ...counted,
-    ...offer(numeral.end, numeral.value, null, left, 1),
-    ...(half ? offer(half.end, numeral.value + 0.5, null, left, 1) : []),
-  ];
-}
-
-/** Prices, clock times and head counts are read only to be set aside. */
-function readOtherCount(
-  text: string,
-  start: number,
-  numeral: Numeral,
-): Candidate[] {
-  return OTHER_COUNTERS.allAt(text, numeral.end)
-    .filter(
-      ({value}) =>
-        numeral.form !== 'sino' || (value === 'price' && numeral.value >= 100),
-    )
-    .flatMap(counter => {
-      const end = matchAt(MINUTES, text, counter.end)?.end ?? counter.end;
-      const ends = [end, ...PARTICLES.allAt(text, end).map(it => it.end)];
-      return ends.map((it): Candidate => ({
-        token: asAside({start, end: it}, 'manner'),
-        left: 1,
-        right: 1,
-      }));
-    });
-}
-
-function readPortions(source: Source, start: number): Candidate[] {
-  return PORTIONS.allAt(source.text, start).flatMap(({end, value}) => {
-    const isVague = value === 'vague' || value === 'please';
-    const token: AmountToken = {
-      kind: 'amount',
-      ...phrase(start, end),
-      amount: isVague ? {kind: 'vague', unit: null} : {kind: value},
-      inDigits: false,
-      role: value === 'please' ? value : null,
-    };
-    const isClear = value === 'please' || (source.cramped && end - start > 1);
-    const grip = end - start > 1 || value === 'please' ? 1 : 0;
-    const candidate: Candidate = {token, left: isClear ? 2 : grip, right: grip};
-    return source.text.slice(start, end) === '다'
-      ? [candidate]
-      : withParticles(source, candidate);
+      said === 'each' || said === 'size' ? said : null,
+    );
+    cursor.offer(
+      token,
+      left,
+      said === 'size' && !source.text.endsWith('짜리', suffix.end) ? 1 : right,
+      2,
+    );
   });
 }
 
-export function readAmounts(source: Source, start: number): Candidate[] {
-  const {text} = source;
-  const before = text.charAt(start - 1);
-  // Inside a longer number, or a model name such as B12.
-  if (
-    /\d/.test(text.charAt(start)) &&
-    /[a-z\d]$|[a-z\d][./]$/.test(text.slice(Math.max(0, start - 2), start))
-  ) {
-    return [];
+/** The amount as it is, and with 반 after it: 한 개 반. */
+function offerWithHalf(
+  count: Count,
+  end: number,
+  unit: string | null,
+  left: Grip,
+  right: Grip,
+): void {
+  const {text} = count.cursor.source;
+  const half = pastSpace(text, end);
+  offerAmount(count, end, count.numeral.value, unit, left, right);
+  if (text.charAt(half) === '반' && (unit !== null || !count.inDigits)) {
+    offerAmount(count, half + 1, count.numeral.value + 0.5, unit, left, 1);
   }
-  const minus = /[^ \n]/.test(before) ? undefined : matchAt(MINUS, text, start);
-  const times = /[a-fh-km-z]/.test(before)
-    ? undefined
-    : matchAt(TIMES, text, start);
-  const from = minus?.end ?? times?.end ?? start;
-  const half = matchAt(HALF, text, start);
-  const numerals: Numeral[] = half
-    ? [{end: half.end, value: 0.5, form: 'bound'}]
-    : readNumbers(text, from);
-  const first = text.charAt(from) === ' ' ? from + 1 : from;
-  const isDash = minus && first > from && text.charAt(start) === '-';
-  return [
-    ...numerals.flatMap(numeral => [
-      ...readCounted(
-        source,
-        start,
-        first,
-        minus && !isDash ? {...numeral, value: -numeral.value} : numeral,
-      ),
-      ...readOtherCount(text, start, numeral),
-    ]),
-    ...readPortions(source, start),
-  ];
 }
+
+/** Prices, clock times and head counts are read only to be set aside. */
+function offerOtherCounts({cursor, numeral}: Count): void {
+  const {source, start} = cursor;
+  OTHER_COUNTERS.allAt(source.text, numeral.end).forEach(counter => {
+    if (
+      numeral.form !== 'sino' ||
+      (counter.value === 'price' && numeral.value >= SMALLEST_SPELT_PRICE)
+    ) {
+      const end =
+        matchAt(MINUTES, source.text, counter.end)?.end ?? counter.end;
+      [{end}, ...PARTICLES.allAt(source.text, end)].forEach(it =>
+        cursor.offer(asAside({start, end: it.end}, 'manner'), 1, 1),
+      );
+    }
+  });
+}
+
+function offerCounts(count: Count): void {
+  const {cursor, from, numeral, inDigits} = count;
+  COUNTERS.allAt(cursor.source.text, numeral.end).forEach(counter => {
+    if (takesCounter(count, counter)) {
+      offerWithHalf(count, counter.end, counter.value, 2, 2);
+    }
+  });
+  if (inDigits || numeral.form === 'free') {
+    offerWithHalf(
+      count,
+      numeral.end,
+      null,
+      inDigits || numeral.end - from > 1 ? 2 : 1,
+      1,
+    );
+  }
+  offerOtherCounts(count);
+}
+
+function readSign(
+  text: string,
+  start: number,
+): {end: number; factor: number} | undefined {
+  const sign = matchAt(SIGN, text, start);
+  // A dash inside a word is a hyphen, and an x after a letter is part of it, units aside.
+  const isApart = (
+    text.charAt(start) === '-' || sign?.groups[1]
+      ? /^[ \n]?$/
+      : /^[^a-fh-km-z]?$/
+  ).test(text.charAt(start - 1));
+  return sign && isApart
+    ? {end: sign.end, factor: sign.groups[1] ? -1 : 1}
+    : undefined;
+}
+
+/** A number, with or without a counter: 2개, 한 개 반, 오백 그램, 두세 개. */
+export const amountReader: Reader = {
+  initials: `${NUMERAL_INITIALS}반-마x×*`,
+  read(cursor) {
+    const {source, start} = cursor;
+    const {text} = source;
+    const startsWithDigit = isDigitAt(text, start);
+    if (
+      startsWithDigit &&
+      INSIDE_CODE.test(text.slice(Math.max(0, start - 2), start))
+    ) {
+      return;
+    }
+    const sign = startsWithDigit ? undefined : readSign(text, start);
+    const from = pastSpace(text, sign?.end ?? start);
+    const numerals: Numeral[] =
+      text.charAt(start) === '반'
+        ? [{end: start + 1, value: 0.5, form: 'bound'}]
+        : readNumbers(text, from);
+    numerals.forEach(numeral => {
+      numeral.value *= sign?.factor ?? 1;
+      offerCounts({
+        cursor,
+        from,
+        numeral,
+        inDigits: isDigitAt(text, from) || numeral.form === 'digits',
+      });
+    });
+  },
+};
+
+/** An amount with no number: 전부, 절반, 조금. */
+export const portionReader: Reader = {
+  initials: PORTIONS.initials(),
+  read({source, start, offer}) {
+    PORTIONS.allAt(source.text, start).forEach(({end, value}) => {
+      const isPlease = value === 'please';
+      const amount: Amount =
+        value === 'all' || value === 'half'
+          ? {kind: value}
+          : {kind: 'vague', unit: null};
+      const isLong = end - start > 1;
+      const grip = isLong || isPlease ? 1 : 0;
+      const left = isPlease || (source.cramped && isLong) ? 2 : grip;
+      // 다 with a particle is another word: 다도, 다과.
+      const afterParticle =
+        value === 'all' && !isLong ? undefined : left > 0 ? 2 : 1;
+      offer(
+        amountToken(start, end, amount, false, isPlease ? value : null),
+        left,
+        grip,
+        afterParticle,
+      );
+    });
+  },
+};

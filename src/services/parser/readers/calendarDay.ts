@@ -1,7 +1,7 @@
 import type {Day} from '../../../types/time';
 import {addDays, addMonths, dayMoment, makeDay} from '../../../utils/days';
-import type {DateToken, Source} from '../tokens';
-import type {Match} from '../wordList';
+import type {Source} from '../tokens';
+import {type Match, matchAt, numberIn} from '../wordList';
 import {
   IRREGULAR_MONTHS,
   MONTHS,
@@ -9,17 +9,8 @@ import {
   PERIOD_PARTS,
   YEARS,
 } from '../words/calendar';
-import {matchAt, readPlainNumbers} from './number';
-
-export interface DayReading extends Pick<
-  DateToken,
-  'shape' | 'hasMonthAndDay'
-> {
-  end: number;
-  /** Null when the calendar has no such day. */
-  day: Day | null;
-  hasYear: boolean;
-}
+import {type DayReading, dayReading, retold} from './dayReading';
+import {readPlainNumbers} from './number';
 
 /** A month and day that passed this lately mean that day, not next year's. */
 const RECENT_DAYS = 30;
@@ -88,7 +79,7 @@ function readDayOfMonth(text: string, start: number): Match<DayOfMonth> {
   const bare = matchAt(BARE_DAY, text, start);
   return (
     readNumbered(text, start, '일') ??
-    (bare && {end: bare.end, value: bare.group(1)}) ?? {
+    (bare && {end: bare.end, value: numberIn(bare, 1)}) ?? {
       end: part?.end ?? start,
       value: part?.value === 'vague' ? 'vague' : 'last',
     }
@@ -113,7 +104,7 @@ export function readTerseDay(
   if (pair) {
     return reading(
       pair.end,
-      nextDayIn(today, pair.group(1), pair.group(2)),
+      nextDayIn(today, numberIn(pair, 1), numberIn(pair, 2)),
       false,
       true,
     );
@@ -123,9 +114,9 @@ export function readTerseDay(
     return undefined;
   }
   const [year, month, date] = [
-    packed.group(1),
-    packed.group(2),
-    packed.group(3),
+    numberIn(packed, 1),
+    numberIn(packed, 2),
+    numberIn(packed, 3),
   ];
   const day = year
     ? dayIn(fullYear(year), month, date)
@@ -138,7 +129,7 @@ function readNumericDay(text: string, start: number): DayReading | undefined {
   if (full) {
     return reading(
       full.end,
-      dayIn(fullYear(full.group(1)), full.group(3), full.group(4)),
+      dayIn(fullYear(numberIn(full, 1)), numberIn(full, 3), numberIn(full, 4)),
       true,
       true,
     );
@@ -148,7 +139,7 @@ function readNumericDay(text: string, start: number): DayReading | undefined {
     month &&
     reading(
       month.end,
-      dayIn(month.group(1), month.group(2), 'last'),
+      dayIn(numberIn(month, 1), numberIn(month, 2), 'last'),
       true,
       false,
     )
@@ -177,10 +168,12 @@ function readYearMonthDay(
   if (year && (named || (said && said.value > CENTURY))) {
     const part = PERIOD_PARTS.at(text, from);
     const day = dayIn(year, 12, part?.value === 'vague' ? 'vague' : 'last');
-    return {
-      ...reading(part?.end ?? from, day, !named, false),
-      shape: named ? 'day' : 'length',
-    };
+    const end = part?.end ?? from;
+    return retold(
+      reading(end, day, !named, false),
+      end,
+      named ? 'day' : 'length',
+    );
   }
   return undefined;
 }
@@ -225,5 +218,5 @@ export function readLoneDay(
   }
   const months = date.value < dayMoment(today).date() ? 1 : 0;
   const day = dayInMonthFrom(today, months, date.value);
-  return {...reading(date.end, day, false, false), shape: 'dayOfMonth'};
+  return dayReading(date.end, day, 'dayOfMonth');
 }

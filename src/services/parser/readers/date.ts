@@ -1,41 +1,46 @@
-import {
-  type Candidate,
-  type DateToken,
-  type Grip,
-  particleOf,
-  phrase,
-  type Source,
-} from '../tokens';
+import type {DateToken, Source} from '../tokens';
+import {matchAt} from '../wordList';
 import {
   DEADLINE_MARKERS,
   DEADLINE_PREFIXES,
   ROUGHLY,
   TIMES_OF_DAY,
 } from '../words/calendar';
-import {type DayReading, readLoneDay, readTerseDay} from './calendarDay';
+import {readLoneDay, readTerseDay} from './calendarDay';
+import {DATE_INITIALS, mayStartDate} from './dateStart';
+import {type DayReading, retold} from './dayReading';
 import {readLength, shifted} from './length';
-import {matchAt} from './number';
-import {withParticles} from './particle';
+import {isDigitAt, pastSpace} from './number';
+import type {Grip, Reader} from './reader';
 import {readDay} from './relativeDay';
-import {readVerbs} from './verb';
+import {verbReader} from './verb';
 
 const HOUR =
   / ?(?:\d{1,2}|[한두세네]|열[한두]?|다섯|여섯|일곱|여덟|아홉) ?시(?: ?반)?/y;
 const UNTIL = / ?(?:전 ?)?[까꺼]/y;
-const SLASHED = /\d+\/(?:[5679]|\d\d)|([4-9]|\d\d)\/\d/y;
-const PASSED = / ?지[나난났]/y;
+/** 3/15 can be no fraction, where 1/2 can. */
+const MONTH_SLASH_DAY = /\d+\/(?:[5679]|\d\d)|([4-9]|\d\d)\/\d/y;
+const PASSED = /지[나난났]/y;
 
 export function dateToken(
-  source: Source,
+  {typed}: Source,
   start: number,
   reading: DayReading,
 ): DateToken {
   const {end, day, shape, hasYear, hasMonthAndDay} = reading;
-  const text = source.typed.slice(start, end);
+  const date = {
+    day,
+    kind: null,
+    estimated: !hasYear,
+    text: typed.slice(start, end),
+  };
   return {
     kind: 'date',
-    ...phrase(start, end),
-    date: {day, kind: null, estimated: !hasYear, text},
+    start,
+    end,
+    stemEnd: end,
+    particle: null,
+    date,
     shape,
     hasMonthAndDay,
   };
@@ -50,14 +55,15 @@ function skipTimeOfDay(text: string, start: number): number {
 /** The day as it is, and as a deadline where 까지 or its like follows. */
 function withMarker(text: string, reading: DayReading): DayReading[] {
   const end = skipTimeOfDay(text, reading.end);
-  const marked = DEADLINE_MARKERS.allAt(text, end).map(
-    (marker): DayReading => ({...reading, end: marker.end, shape: 'deadline'}),
+  const plain =
+    end > reading.end
+      ? [reading, retold(reading, end, reading.shape)]
+      : [reading];
+  return plain.concat(
+    DEADLINE_MARKERS.allAt(text, end).map(marker =>
+      retold(reading, marker.end, 'deadline'),
+    ),
   );
-  return [
-    reading,
-    ...(end > reading.end ? [{...reading, end}] : []),
-    ...marked,
-  ];
 }
 
 /** 3일 안에, 열흘 남았어, 이틀 지난. */
@@ -67,48 +73,44 @@ function readLengths(source: Source, start: number): DayReading[] {
   if (!length) {
     return [];
   }
+  const verbStart = pastSpace(text, skipTimeOfDay(text, length.end));
+  const hasPassed = matchAt(PASSED, text, verbStart) !== undefined;
+  const day = shifted(today, length.value, hasPassed ? -1 : 1);
   const reading: DayReading = {
     end: length.end,
-    day: shifted(today, length.value, 1),
+    day,
     shape: 'length',
     hasYear: false,
     hasMonthAndDay: false,
   };
-  const end = skipTimeOfDay(text, length.end);
-  const hasPassed = matchAt(PASSED, text, end) !== undefined;
-  const withVerb = readVerbs(source, text.charAt(end) === ' ' ? end + 1 : end)
-    .filter(
-      ({token}) =>
-        hasPassed || (token.kind === 'verb' && token.sense === 'remain'),
-    )
-    .map(({token}): DayReading =>
-      hasPassed
-        ? {
-            ...reading,
-            end: token.end,
-            shape: 'day',
-            day: shifted(today, length.value, -1),
-          }
-        : {...reading, end: token.end, shape: 'deadline'},
-    );
-  return [...withMarker(text, reading), ...withVerb];
+  const found = withMarker(text, reading);
+  verbReader.read({
+    source,
+    start: verbStart,
+    isMidWord: false,
+    offer(verb) {
+      if (hasPassed || (verb.kind === 'verb' && verb.sense === 'remain')) {
+        found.push(retold(reading, verb.end, hasPassed ? 'day' : 'deadline'));
+      }
+    },
+  });
+  return found;
 }
 
 function readDays(
   source: Source,
   start: number,
-  prefixed: boolean,
+  isPrefixed: boolean,
 ): DayReading[] {
   const {text} = source;
   const day = readDay(source, start);
   if (day && day.shape !== 'length') {
     return withMarker(text, day);
   }
+  const isUntil = ({end}: DayReading): boolean =>
+    isPrefixed || matchAt(UNTIL, text, skipTimeOfDay(text, end)) !== undefined;
   const terse = readTerseDay(source, start);
-  const isUntil = (reading: DayReading): boolean =>
-    prefixed ||
-    matchAt(UNTIL, text, skipTimeOfDay(text, reading.end)) !== undefined;
-  if (terse && (isUntil(terse) || matchAt(SLASHED, text, start))) {
+  if (terse && (isUntil(terse) || matchAt(MONTH_SLASH_DAY, text, start))) {
     return withMarker(text, terse);
   }
   // 15일까지 is a day of the month, but 15일 안에 is a length.
@@ -117,35 +119,49 @@ function readDays(
     return withMarker(text, lone);
   }
   const lengths = readLengths(source, start);
-  return lone ? [lone, ...lengths.filter(({end}) => end > lone.end)] : lengths;
+  return lone
+    ? [lone].concat(lengths.filter(({end}) => end > lone.end))
+    : lengths;
 }
 
-export function readDates(source: Source, start: number): Candidate[] {
-  const {text, cramped} = source;
-  if (/\d/.test(text.charAt(start - 1)) && /\d/.test(text.charAt(start))) {
-    return [];
+function leftGrip(
+  {text, cramped}: Source,
+  start: number,
+  {end, shape, hasMonthAndDay}: DayReading,
+): Grip {
+  if (/[a-z]/.test(text.charAt(start))) {
+    return 0;
   }
-  const prefix = DEADLINE_PREFIXES.at(text, start);
-  return readDays(source, prefix?.end ?? start, prefix !== undefined).flatMap(
-    found => {
-      const reading: DayReading = prefix
-        ? {...found, shape: 'deadline'}
-        : found;
-      const {shape, end} = reading;
-      const isFirm = shape === 'deadline' || reading.hasMonthAndDay;
-      const isLoose = cramped && shape === 'day' && end - start > 1;
-      const left: Grip = /[a-z]/.test(text.charAt(start))
-        ? 0
-        : isFirm || isLoose
-          ? 2
-          : 1;
-      const right: Grip =
-        text.endsWith('까지', end) || (cramped && left === 2) ? 2 : 1;
-      return withParticles(source, {
-        token: dateToken(source, start, reading),
-        left,
-        right,
-      }).filter(({token}) => particleOf(token) !== 'until');
-    },
-  );
+  return shape === 'deadline' ||
+    hasMonthAndDay ||
+    (cramped && shape === 'day' && end - start > 1)
+    ? 2
+    : 1;
 }
+
+export const dateReader: Reader = {
+  initials: DATE_INITIALS + DEADLINE_PREFIXES.initials(),
+  read({source, start, offer}) {
+    const {text, cramped} = source;
+    const prefix = DEADLINE_PREFIXES.at(text, start);
+    const from = pastSpace(text, prefix?.end ?? start);
+    if (
+      (isDigitAt(text, start - 1) && isDigitAt(text, start)) ||
+      !mayStartDate(text, from)
+    ) {
+      return;
+    }
+    readDays(source, from, prefix !== undefined).forEach(found => {
+      const reading = prefix ? retold(found, found.end, 'deadline') : found;
+      const left = leftGrip(source, start, reading);
+      const isClosed =
+        text.endsWith('까지', reading.end) || (cramped && left === 2);
+      offer(
+        dateToken(source, start, reading),
+        left,
+        isClosed ? 2 : 1,
+        left > 0 ? 2 : 1,
+      );
+    });
+  },
+};

@@ -1,8 +1,8 @@
 import type {Day} from '../../../types/time';
 import {addDays, addMonths} from '../../../utils/days';
-import type {Match} from '../wordList';
+import {type Match, matchAt} from '../wordList';
 import {LENGTH_UNITS, NAMED_LENGTHS} from '../words/calendar';
-import {matchAt, readNumbers} from './number';
+import {readNumbers} from './number';
 
 export interface Length {
   months: number;

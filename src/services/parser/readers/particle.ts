@@ -1,36 +1,37 @@
-import type {Candidate, Grip, Source} from '../tokens';
-import {FIRM_PARTICLES, PARTICLES} from '../words/particles';
+import type {Source, Token} from '../tokens';
+import type {Match} from '../wordList';
+import {FIRM_PARTICLES, type Particle, PARTICLES} from '../words/particles';
 
-/** The candidate as it is, and with each particle that could follow it. */
-export function withParticles(
-  {text}: Source,
-  candidate: Candidate,
-): Candidate[] {
-  const {token} = candidate;
-  if (!('particle' in token)) {
-    return [candidate];
-  }
-  const extended = PARTICLES.allAt(text, token.end).flatMap(({end, value}) => {
+export interface ParticleMatch extends Match<Particle> {
+  /** A name may follow it with no space. */
+  isFirm: boolean;
+}
+
+const SENTENCE_GOES_ON = /^ ?[^ \n.,!?~]/;
+
+/** The particles that could follow a token. */
+export function particlesAfter({text}: Source, token: Token): ParticleMatch[] {
+  const found: ParticleMatch[] = [];
+  PARTICLES.allAt(text, token.end).forEach(({end, value}) => {
     const letters = text.slice(token.end, end);
     // Apart from the noun, a lone syllable is more often a word: 사과 이 개.
-    if (
+    const isOwnWord =
       letters.length === 2 &&
-      letters.startsWith(' ') &&
-      !FIRM_PARTICLES.test(letters.trim())
-    ) {
-      return [];
-    }
+      letters.charAt(0) === ' ' &&
+      !FIRM_PARTICLES.has(letters.charAt(1));
     // 욕실용 is "for the bathroom", unless it ends the message.
-    if (
+    const isSuffix =
       value === 'polite' &&
       !letters.endsWith('요') &&
-      /^ ?[^ \n.,!?~]/.test(text.slice(end, end + 2))
-    ) {
-      return [];
+      SENTENCE_GOES_ON.test(text.slice(end, end + 2));
+    const isMarker = value === 'until' && token.kind === 'date';
+    if (!isOwnWord && !isSuffix && !isMarker) {
+      found.push({
+        end,
+        value,
+        isFirm: token.kind === 'cue' || FIRM_PARTICLES.has(letters),
+      });
     }
-    const firm = FIRM_PARTICLES.test(letters) && candidate.left > 0;
-    const right: Grip = firm ? 2 : 1;
-    return [{...candidate, right, token: {...token, end, particle: value}}];
   });
-  return [candidate, ...extended];
+  return found;
 }

@@ -1,7 +1,7 @@
 import type {Day} from '../../../types/time';
 import {addDays, dayMoment} from '../../../utils/days';
 import type {Source} from '../tokens';
-import type {Match} from '../wordList';
+import {type Match, matchAt} from '../wordList';
 import {
   DIRECTIONS,
   NAMED_DAYS,
@@ -10,22 +10,14 @@ import {
   WEEKDAYS,
   WEEKS,
 } from '../words/calendar';
-import {type DayReading, readCalendarDay} from './calendarDay';
+import {readCalendarDay} from './calendarDay';
+import {type DayReading, dayReading} from './dayReading';
 import {readLength, shifted} from './length';
-import {matchAt} from './number';
 
 const SUNDAY = 6;
 const WEEKEND = / ?말/y;
 const WEEKDAY_LETTER =
   / ?(?:\(([월화수목금토일])\)|([월화수목금토일])(?= ?까지))/y;
-
-function reading(
-  end: number,
-  day: Day | null,
-  shape: DayReading['shape'] = 'day',
-): DayReading {
-  return {end, day, shape, hasYear: false, hasMonthAndDay: false};
-}
 
 /** Weeks start on Monday. */
 const weekdayOf = (day: Day): number => dayMoment(day).isoWeekday() - 1;
@@ -36,7 +28,7 @@ function inWeekOf(day: Day, weeks: number, weekday: number): Day {
 
 function readWeekday(text: string, start: number): Match<number> | undefined {
   const letter = matchAt(WEEKDAY_LETTER, text, start);
-  const name = letter?.value[1] ?? letter?.value[2] ?? '';
+  const name = letter?.groups[1] ?? letter?.groups[2] ?? '';
   return (
     WEEKDAYS.at(text, start) ??
     (letter && {end: letter.end, value: WEEKDAY_LETTERS.indexOf(name)})
@@ -52,7 +44,10 @@ function readDayOfWeek(
     const weekday = readWeekday(text, week.end);
     const end =
       weekday?.end ?? matchAt(WEEKEND, text, week.end)?.end ?? week.end;
-    return reading(end, inWeekOf(today, week.value, weekday?.value ?? SUNDAY));
+    return dayReading(
+      end,
+      inWeekOf(today, week.value, weekday?.value ?? SUNDAY),
+    );
   }
   const lead = WEEKDAY_LEADS.at(text, start);
   const weekday = WEEKDAYS.at(text, lead?.end ?? start);
@@ -62,7 +57,7 @@ function readDayOfWeek(
   const passed = weekday.value < weekdayOf(today) ? 1 : 0;
   const weeks = {coming: passed, next: 1, afterNext: 2, last: passed - 1};
   const day = inWeekOf(today, weeks[lead?.value ?? 'coming'], weekday.value);
-  return reading(weekday.end, day, lead ? 'day' : 'weekday');
+  return dayReading(weekday.end, day, lead ? 'day' : 'weekday');
 }
 
 /** 3일 후, 2주 후 월요일, 7일 전; after 부터 the 후 may be left out. */
@@ -81,7 +76,7 @@ function readDistance(
   const end = direction?.end ?? length.end;
   const day = shifted(origin, length.value, isPast ? -1 : 1);
   const weekday = WEEKDAYS.at(text, end);
-  return reading(
+  return dayReading(
     weekday?.end ?? end,
     day && weekday ? inWeekOf(day, 0, weekday.value) : day,
     isPast ? 'day' : 'deadline',
@@ -91,7 +86,7 @@ function readDistance(
 function readAnchor(source: Source, start: number): DayReading | undefined {
   const named = NAMED_DAYS.at(source.text, start);
   const anchor = named
-    ? reading(named.end, addDays(source.today, named.value))
+    ? dayReading(named.end, addDays(source.today, named.value))
     : (readCalendarDay(source, start) ?? readDayOfWeek(source, start));
   // 3월 13일 금요일: a weekday that disagrees leaves the date in doubt.
   const weekday = anchor && readWeekday(source.text, anchor.end);

@@ -108,3 +108,21 @@ export const DEADLINE_MARKERS = listOf(`
 `);
 
 export const DEADLINE_PREFIXES = listOf('until till by ~');
+
+/** Every word that can start a date without a number. */
+export const DATE_OPENERS = listOf(
+  [
+    NAMED_DAYS,
+    NAMED_LENGTHS,
+    WEEKDAYS,
+    WEEKS,
+    WEEKDAY_LEADS,
+    MONTHS,
+    IRREGULAR_MONTHS,
+    YEARS,
+    PERIOD_ENDS,
+  ]
+    .flatMap(list => list.words)
+    .concat('반년')
+    .join(' '),
+);

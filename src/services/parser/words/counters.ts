@@ -22,8 +22,11 @@ export const COUNTERS = new WordList<string>([
 
 /** Syllables too common in names to be counters inside a word: 한수, 세대. */
 export const DOUBTFUL_COUNTERS = setOf(
-  '대 미 수 말 관 접 축 정 술 벌 권 되 짝 잎',
+  '대 미 수 말 관 접 축 정 술 벌 권 되 짝 잎 게',
 );
+
+/** Counted in Sino-Korean even below ten: 삼 킬로, 이 인분. */
+export const SINO_COUNTERS = setOf('g kg ml L 인분');
 
 /** Counters that can also say what one pack holds: 계란 30구 한 판. */
 export const CONTENT_COUNTERS = setOf(

@@ -1,4 +1,4 @@
-import {grouped, suffixesOf} from '../wordList';
+import {grouped, setOf, suffixesOf} from '../wordList';
 
 const CUE_WORDS = {
   /** Interjections and adverbs: read, and dropped from the edges of a name. */
@@ -86,5 +86,6 @@ export const NOUN_CUES: readonly Cue[] = [
 ];
 
 /** 그거를, 냉장고 거요: fillers that stand for a thing. */
-export const PRONOUNS =
-  /^(?:[그이저요]?[거것꺼]|것들|[걸건게]|수량|[개갯]수|위치|장소|거기)$/;
+export const PRONOUNS = setOf(
+  '거 것 그거 이거 저거 요거 그것 이것 것들 걸 건 게 수량 개수 갯수 위치 장소 거기',
+);

@@ -1,4 +1,5 @@
 import type {Base} from '../conjugate';
+import {listOf, setOf, split, suffixesOf} from '../wordList';
 
 export type Mood =
   | 'done' // 먹었어, 먹음
@@ -18,8 +19,8 @@ export type Mood =
   | 'unsure';
 
 /**
- * `_` is the base alone. An ending with `…` runs on through its word and any
- * `RUN_ON_WORDS`. A verb with an ending that is not here is never a write.
+ * `_` is the base alone. An ending with `…` runs on as `RUN_ON`
+ * says. A verb with an ending that is not here is never a write.
  */
 export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   past: {
@@ -108,12 +109,30 @@ export const ENDINGS: Record<Base, Partial<Record<Mood, string>>> = {
   },
 };
 
-/** The words, by their start, that finish a plan, a negation or a guess. */
-export const RUN_ON_WORDS =
-  /^ (?:하[는나지네고니겠던더]|한[다대데]|할|함|합|해(?:[요서야]|(?![가-힣]))|했|돼|되[는나지네겠니]|될|된[다대]|됨|됩|싶|같|알았|좋겠|그랬|않|있|없|중)[가-힣]*/;
+/** The rest of the word, then the words that finish a plan, a negation or a guess. */
+export const RUN_ON =
+  /[가-힣]{0,6}(?: (?:하[는나지네고니겠던더]|한[다대데]|해(?:[요서야]|(?![가-힣]))|되[는나지네겠니]|된[다대]|알았|좋겠|그랬|[할함합했돼될됨됩싶같않있없중])[가-힣]{0,10}){0,4}/y;
+
+/** With 주다 these ask as well: 넣어 주시겠어요, 넣어 주면 돼. */
+export const POLITE_REQUESTS = /겠(?:[어니]요?|습니까)$|면 ?[돼되됩됨좋고감안]/;
+
+/** The only one-syllable forms of the stock verbs that are read as verbs. */
+export const ONE_SYLLABLE_VERBS = setOf(
+  '사 삼 써 씀 둬 둠 놔 빼 쓴 산 둔 살 쓸',
+);
+
+/** Two-syllable forms that no noun ends in, so they can be cut from a name: 우유추가. */
+export const CLEAR_SHORT_VERBS = /^[넣먹담버옮있없추등보폐]|^사서|^남음/;
+
+/** A one-syllable stem with one of these endings is read as a noun: 가지, 사자, 틀니. */
+export const NOUN_LIKE_FORMS =
+  /^(?!싸게|좋지).(?:[지게나니자기재소구삼면러라대데당래]|지요|고서)$/;
+
+/** How a when, a who or a where-from ends. */
+export const ASIDE_ENDS = suffixesOf('오늘 어제 방금 아까 가 이 서 에');
 
 /** May close any statement or request: 넣음요, 넣었어용. */
-export const POLITE_TAILS = '요여용욤염영유';
+export const POLITE_TAILS = setOf('요 여 용 욤 염 영 유');
 
 /** Typed onto the front of a verb. */
 export const VERB_PREFIXES = {
@@ -123,8 +142,19 @@ export const VERB_PREFIXES = {
 };
 
 /** 추천해준, 올라온, 보관하던: any verb with these helpers tells where a thing came from. */
-export const PROVENANCE =
-  /.(?:[해어아여워겨라져려내다](?:준|주신|온|둔|놓은|논)|하던|되던)$/;
+export const PROVENANCE = suffixesOf(
+  split('해 어 아 여 워 겨 라 져 려 내 다')
+    .flatMap(link =>
+      split('준 주신 온 둔 놓은 논').map(helper => link + helper),
+    )
+    .concat('하던', '되던')
+    .join(' '),
+);
+
+/** How the forms of 있다, 없다 and 남다 start, whatever their ending. */
+export const EXISTING = listOf('있 없어 없나 없니 없냐 없는 없습 없음 남았');
+
+export const MISSPELT_PAST = /.[엇앗햇겟됏][어음다네슴지는습]/;
 
 /** How a verb ends when it is in no list. Nouns seldom end so. */
 export const PREDICATE_ENDINGS = {

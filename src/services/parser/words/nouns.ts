@@ -19,9 +19,11 @@ export const INSEPARABLE = setOf(`
   인삼 홍삼 해삼 수삼 산삼 오이 과일 오일 케일 호일 타일 수육 제육 정육 편육 양반 햇반 일반 쟁반 선반 두반
 `);
 
-/** Adjectives that end like 은 or 는 on a noun. */
-export const DESCRIBING =
-  /(?:[는한운린른든온]|[좋작맑검붉짙얇굵넓깊묵삶볶익담넣섞씻말빚품젊많같높낮]은|[담둥]근|[진친간된힌긴신쁜픈])$/;
+/** How a word ends that describes the next. */
+export const DESCRIBING = suffixesOf(`
+  는 한 운 린 른 든 온 진 친 간 된 힌 긴 신 쁜 픈 담근 둥근
+  좋은 작은 맑은 검은 붉은 짙은 얇은 굵은 넓은 깊은 묵은 삶은 볶은 익은 담은 넣은 섞은 씻은 말은 빚은 품은 젊은 많은 같은 높은 낮은
+`);
 
 /** Not things kept at home, though the same verbs are said of them. */
 export const NOT_GOODS = setOf(`

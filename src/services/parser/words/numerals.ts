@@ -34,12 +34,12 @@ export const NATIVE_FREE = numbered({
 
 export const SINO_DIGITS = '영일이삼사오육칠팔구';
 
-export const SINO_POWERS: Partial<Record<string, number>> = {
-  십: 10,
-  백: 100,
-  천: 1000,
-  만: 10000,
-};
+export const SINO_POWERS: ReadonlyMap<string, number> = new Map([
+  ['십', 10],
+  ['백', 100],
+  ['천', 1000],
+  ['만', 10000],
+]);
 
 export const VAGUE_NUMERALS = listOf(`
   몇 몇몇 몇십 여러 수십 수백 한두 두세 두어 두서너 서너 너댓 네댓 너덧 네다섯 댓 대여섯 예닐곱

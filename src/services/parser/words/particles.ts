@@ -1,4 +1,4 @@
-import {entriesOf, SuffixList, WordList} from '../wordList';
+import {entriesOf, setOf, SuffixList, WordList} from '../wordList';
 
 const PARTICLE_WORDS = {
   object: '을 를',
@@ -37,8 +37,9 @@ export const PARTICLES = new WordList(
 );
 
 /** Particles that seldom start a noun, so a name may follow with no space. */
-export const FIRM_PARTICLES =
-  /^(?:[을를은는에엔랑]|이랑|하고|에[다는서]|에다가|으로)$/;
+export const FIRM_PARTICLES = setOf(
+  '을 를 은 는 에 엔 랑 이랑 하고 에다 에는 에서 에다가 으로',
+);
 
 /** Particles that can be told on a word that is not in stock. */
 export const OPEN_PARTICLES = new SuffixList(
@@ -59,6 +60,9 @@ export const OPEN_PARTICLES = new SuffixList(
   }),
 );
 
-/** The sound rules: 밥을 but 우유를. */
-export const AFTER_CONSONANT = /^(?:[을은과이으])/;
-export const AFTER_VOWEL = /^(?:[를는가와랑야예였]|로)/;
+/** The sound rules, by a particle's first letter: 밥을 but 우유를. */
+export const AFTER_CONSONANT = '을은과이으';
+export const AFTER_VOWEL = '를는가와랑야예였로';
+
+/** First letters of particles that can be told even after one unknown syllable. */
+export const UNMISTAKABLE = '을를에으까';

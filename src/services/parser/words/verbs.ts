@@ -46,6 +46,42 @@ export const VERBS = {
 
 export type Sense = keyof typeof VERBS;
 
+/** Senses that take from a lot, and so can go with 다. */
+export const CONSUMING_SENSES: ReadonlySet<Sense> = new Set([
+  'use',
+  'deduct',
+  'discard',
+  'runOut',
+  'move',
+]);
+
+/** Senses that can change the stock. */
+export const WRITING_SENSES: ReadonlySet<Sense> = new Set([
+  ...CONSUMING_SENSES,
+  'put',
+  'stow',
+  'record',
+  'buy',
+  'freeze',
+  'change',
+]);
+
+/** Senses that speak of the stock for certain, so their verbs can be cut from a name. */
+export const STOCK_SENSES: ReadonlySet<Sense> = new Set([
+  ...CONSUMING_SENSES,
+  'put',
+  'record',
+  'buy',
+  'freeze',
+  'change',
+  'delete',
+  'undo',
+  'exist',
+  'lack',
+  'remain',
+  'show',
+]);
+
 /** Nouns that are verbs alone (추가) and with 하다 or 되다. */
 export const VERBAL_NOUNS: Partial<Record<Sense, string>> = {
   put: '추가 등록 보관 저장 입고 수납 비축 킵',
