@@ -1,11 +1,12 @@
 import type {Command} from '../../types/command';
 import {normalizeName, tidyName} from '../../utils/names';
 import {toHundredths} from '../../utils/quantity';
-import {settleDates} from './grammar/deadlines';
+import {settleDates} from './passes/deadlines';
 import type {ParseContext, Reading} from './reading';
 import {scan} from './scan';
 import {sourceOf} from './source';
-import {isCue, isMark, type Source, type Token} from './tokens';
+import type {Source, Token} from './tokens';
+import {isCue, isMark} from './tokenTests';
 
 /** Negation, wish, condition or hearsay, also inside a verb that no list has. */
 const UNREAL_WORDS =

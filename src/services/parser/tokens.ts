@@ -114,59 +114,24 @@ export type Token =
   | AsideToken
   | MarkToken;
 
-export function phrase(start: number, end: number): Phrase {
-  return {start, end, stemEnd: end, particle: null};
-}
-
 export function wordBetween(start: number, end: number): WordToken {
   return {kind: 'word', start, end, stemEnd: end, particle: null};
 }
 
-/** A verb that describes the word after it: 먹는, 산, 먹을. */
-export function leadsName(token: Token | undefined): boolean {
-  return hasMood(token, 'describing', 'earlier', 'intended');
-}
-
-export function hasMood(token: Token | undefined, ...moods: Mood[]): boolean {
-  return token?.kind === 'verb' && moods.includes(token.mood);
-}
-
-export function particleOf(token: Token | undefined): Particle | null {
-  return token && 'particle' in token ? token.particle : null;
-}
-
-export function isCue(token: Token | undefined, ...cues: Cue[]): boolean {
-  return token?.kind === 'cue' && cues.includes(token.cue);
-}
-
-export function isVerb(token: Token | undefined, ...senses: Sense[]): boolean {
-  return token?.kind === 'verb' && senses.includes(token.sense);
-}
-
-export function isMark(
-  token: Token | undefined,
-  ...marks: MarkToken['mark'][]
-): boolean {
-  return token?.kind === 'mark' && marks.includes(token.mark);
-}
-
-/** The token's letters less its particle, for looking up in a word list. */
-export function stemOf({text}: Source, token: Token): string {
-  const end = 'stemEnd' in token ? token.stemEnd : token.end;
-  return text.slice(token.start, end).replace(/ /g, '');
-}
-
-export function asWord(token: Token): WordToken {
-  const {start, end} = token;
-  return 'stemEnd' in token
-    ? {
-        kind: 'word',
-        start,
-        end,
-        stemEnd: token.stemEnd,
-        particle: token.particle,
-      }
-    : {kind: 'word', ...phrase(start, end)};
+/** The same letters as a word, with any particle they had. */
+export function asWord(
+  token: Token,
+  trait?: 'describes' | 'optional',
+): WordToken {
+  const word = wordBetween(token.start, token.end);
+  if ('stemEnd' in token) {
+    word.stemEnd = token.stemEnd;
+    word.particle = token.particle;
+  }
+  if (trait) {
+    word[trait] = true;
+  }
+  return word;
 }
 
 export function asAside(
@@ -174,4 +139,8 @@ export function asAside(
   about: AsideToken['about'],
 ): AsideToken {
   return {kind: 'aside', start, end, about};
+}
+
+export function asFiller({start, end}: Span): CueToken {
+  return {kind: 'cue', start, end, stemEnd: end, particle: null, cue: 'filler'};
 }

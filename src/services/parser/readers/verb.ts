@@ -1,5 +1,6 @@
 import {finalOf} from '../hangul';
-import {leadsName, type Source, type VerbToken} from '../tokens';
+import type {Source, VerbToken} from '../tokens';
+import {leadsName} from '../tokenTests';
 import {grouped} from '../wordList';
 import {
   ASIDE_ENDS,

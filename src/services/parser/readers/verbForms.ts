@@ -120,20 +120,18 @@ export function inflect(
   const {end, base, helpers, favour} = inflection;
   const endings = ENDINGS_BY_BASE.get(base);
   if (helpers < MOST_HELPERS) {
-    SEQUELS[base]
-      ?.allAt(text, end)
-      .forEach(sequel =>
-        inflect(
-          text,
-          {
-            end: sequel.end,
-            base: sequel.value.base,
-            helpers: helpers + 1,
-            favour: favour || sequel.value.meaning === 'favour',
-          },
-          onEnding,
-        ),
-      );
+    SEQUELS[base]?.allAt(text, end).forEach(sequel =>
+      inflect(
+        text,
+        {
+          end: sequel.end,
+          base: sequel.value.base,
+          helpers: helpers + 1,
+          favour: favour || sequel.value.meaning === 'favour',
+        },
+        onEnding,
+      ),
+    );
   }
   endings?.list.allAt(text, end).forEach(ending => {
     if (mayEndAt(text, inflection, ending.end)) {

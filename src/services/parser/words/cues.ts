@@ -89,3 +89,6 @@ export const NOUN_CUES: readonly Cue[] = [
 export const PRONOUNS = setOf(
   '거 것 그거 이거 저거 요거 그것 이것 것들 걸 건 게 수량 개수 갯수 위치 장소 거기',
 );
+
+/** Fillers that stay in a name when they lead into a description: 바로 먹는 고구마. */
+export const NAME_ADVERBS = setOf('바로 더 잘 참 딱 꼭 막 함께 그냥');

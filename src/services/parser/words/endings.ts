@@ -166,3 +166,11 @@ export const PREDICATE_ENDINGS = {
     거든 잖아 더라 싶다 싶어 해라 거야 건가 인가 는지 야지 야돼 야해 야함 야됨 으면 하면 되면 다면 해 돼 됨 죠 냐 혀 져 려 겨 쳐 켜 워 러니 려요 져요 워요 여요 와요 쳐요 켜요 겨요 돼요 파요 써요 라요 빠요
     러움 거움 려움 까움 로움 더움 함 없음 있음 싶음 같음 좋음 많음 않음 어짐 아짐 해짐 아픔 고픔 바쁨 러워 거워 려워 럽다 럽네`,
 };
+
+/** Talk that takes back, quotes or asks, so it cannot be skipped as chatter. */
+export const RETRACTION =
+  /라고|생각[하했한]|착각|상상|치[자고]|꿈|거짓|농담|장난|뻥|아니|아닌|않|(?:^| )[안못] |줘|주세요|\?/;
+
+/** How a sentence may end, loosely: it is asked only of words past a whole command. */
+export const LOOSE_SENTENCE_END =
+  /[다네지야라자어아요해임음함뻔줄끝듯중각군걸래까나니데고워][ .!~]*$/;

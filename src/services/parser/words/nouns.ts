@@ -58,3 +58,12 @@ export const PACKAGING = setOf(
 /** Words for a product's variety, which may come after its size: 우유 1L 저지방. */
 export const VARIETIES =
   /^(?:[저무](?:지방|가당|염|당|향|라벨)|오리지[널날]|제로|라이트|플레인|.+[맛용향형])$/;
+
+/** How adverbs end. A stray word that ends so only says how. */
+export const ADVERB_ENDINGS = suffixesOf('게 히 이 리 로 서 고 껏 째');
+
+/** 돈, 냉장고 온도. After another word, one syllable may be anything: 곰돌이 상. */
+export function isNotGoods(name: string): boolean {
+  const head = name.slice(name.lastIndexOf(' ') + 1);
+  return NOT_GOODS.has(head) && (head === name || head.length > 1);
+}
