@@ -52,6 +52,8 @@ export type Doubt =
 /** A chip of a question, and what choosing it settles. */
 export interface Option extends Chip {
   patch: Partial<DraftCommand>;
+  /** The item it stands for, by which it can also be chosen. */
+  name?: string;
 }
 
 export interface Question {

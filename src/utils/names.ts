@@ -15,3 +15,11 @@ export function normalizeName(text: string): string {
 export function characterCount(text: string): number {
   return Array.from(text).length;
 }
+
+/** False when either is missing. */
+export function isSameName(
+  a: string | null | undefined,
+  b: string | null | undefined,
+): boolean {
+  return a && b ? normalizeName(a) === normalizeName(b) : false;
+}

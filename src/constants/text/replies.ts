@@ -27,7 +27,8 @@ const en = {
       `${name} is counted in ${pack}. How many ${unit} does one ${pack} hold?`,
     date: (words: string) =>
       `I couldn't read “${words}” as a date. Until when?`,
-    nearName: (name: string) => `There is no “${name}”. Did you mean this?`,
+    nearName: (name: string, nearest: string, count: number) =>
+      `There is no “${name}”. Did you mean ${count > 1 ? 'one of these' : nearest}?`,
     whichPlace: (name: string) => `${name} from which place?`,
     whichLot: 'Which one?',
     newPlace: (place: string) =>
@@ -108,7 +109,8 @@ const ko: typeof en = {
     packSize: (name, pack, unit) =>
       `${josa(name, '은/는')} ${pack} 단위로 세고 있어요. 한 ${pack}에 몇 ${unit} 들어 있나요?`,
     date: words => `“${words}” 부분을 날짜로 읽지 못했어요. 언제까지인가요?`,
-    nearName: name => `${josa(name, '은/는')} 없어요. 혹시 이건가요?`,
+    nearName: (name, nearest, count) =>
+      `${josa(name, '은/는')} 없어요. ${count > 1 ? '이 중에 있나요' : `혹시 ${nearest}인가요`}?`,
     whichPlace: name => `어디에 있는 ${name}인가요?`,
     whichLot: '어느 것인가요?',
     newPlace: place => `“${place}” 장소는 아직 없어요. 새로 만들까요?`,
@@ -126,9 +128,9 @@ const ko: typeof en = {
     noDate: '날짜 없음',
     restToo: '나머지도 전부',
     tomorrow: '내일',
-    threeDays: '3일 뒤',
-    week: '일주일 뒤',
-    month: '한 달 뒤',
+    threeDays: '3일',
+    week: '1주',
+    month: '한 달',
   },
   answer: {
     one: (name, place, amount) =>

@@ -107,11 +107,18 @@ export function cardLines(
     ...change.places.flatMap(({before, after}) => after ?? before ?? []),
     ...turn.state.places,
   ];
-  return change.items.map(revision => {
+  return change.items.map((revision, index) => {
     const {before, after} = revision;
     const step = steps.find(({lotIds}) => after && lotIds.includes(after.id));
+    // The part split off by a move is shown as having come from its old place.
+    const source =
+      step?.command.action === 'move' && after && !before
+        ? change.items[index - 1]?.before
+        : null;
+    const shown =
+      source && after ? {...after, placeId: source.placeId} : before;
     return {
-      before: before && viewOf(before, places),
+      before: shown && viewOf(shown, places),
       after: after && viewOf(after, places),
       notes: notesFor(turn, revision, step, change),
       chips: chipsFor(turn, after, step, change.items.length === 1),

@@ -6,7 +6,7 @@ import {StockPlan} from '../stock/stockPlan';
 import {runCommands} from './actions';
 import {doubt} from './actions/outcome';
 import {cardItemIds, cardLines, type Step} from './cards';
-import {amendAddEvents, isIntact} from './corrections';
+import {amendAddEvents, isIntact} from './lastCard';
 import {ask} from './questions';
 import {intentOf} from './records';
 import {decline, type Response, type Turn} from './turn';

@@ -75,12 +75,14 @@ describe.each(files)('the model-labelled conversations of %s', file => {
         testCase,
         await replay(testCase, openNodeDriver()),
       );
-      const check = expect({id: testCase.id, turns: played});
-      // A miss that has been mended must leave the list.
-      (KNOWN_MISSES.includes(testCase.id) ? check.not : check).toEqual({
-        id: testCase.id,
-        turns: outcomes(testCase, testCase.turns),
-      });
+      const {id} = testCase;
+      const labelled = outcomes(testCase, testCase.turns);
+      if (KNOWN_MISSES.includes(id)) {
+        // A miss that has been mended must leave the list.
+        expect({id, turns: played}).not.toEqual({id, turns: labelled});
+      } else {
+        expect({id, turns: played}).toEqual({id, turns: labelled});
+      }
     }
   });
 });

@@ -54,6 +54,18 @@ describe('a card', () => {
     ]);
   });
 
+  it('shows where the moved part of a lot came from', async () => {
+    await app.put({name: '삼겹살', quantity: 60000, unit: 'g'});
+    const {reply} = await send('삼겹살 200g 냉동실로 옮겼어', 'saved');
+    expect(reply.lines).toMatchObject([
+      {before: {quantity: 60000}, after: {quantity: 40000}},
+      {
+        before: {place: {id: 'fridge'}},
+        after: {quantity: 20000, place: {id: 'freezer'}},
+      },
+    ]);
+  });
+
   it('keeps a size in the memo', async () => {
     const {reply} = await send('콜라 500미리 3병 냉장고', 'saved');
     expect(reply.lines[0]!.after).toMatchObject({name: '콜라', memo: '500ml'});

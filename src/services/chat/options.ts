@@ -51,7 +51,7 @@ function destinations(turn: Turn, {name, action}: DraftCommand): Option[] {
 function nameOptions(names: string[]): Option[] {
   return distinct(names)
     .slice(0, MOST_CANDIDATES)
-    .map(name => ({label: name, say: name, patch: {name}}));
+    .map(name => ({label: name, say: name, name, patch: {name}}));
 }
 
 function amountOptions(
@@ -97,6 +97,7 @@ function lotOptions({today, text}: Turn, lots: Item[]): Option[] {
         .filter(Boolean)
         .join(' · '),
       say: `${index + 1}번째`,
+      name,
       patch: {lotIds: [id]},
     }));
   const every = {

@@ -47,8 +47,13 @@ function wording(
     case 'date':
       return words.date(command.date?.text ?? '');
     case 'nearName':
+      return words.nearName(
+        name,
+        lots[0]?.name ?? '',
+        new Set(lots.map(it => it.normalizedName)).size,
+      );
     case 'whichPlace':
-      return words[doubt](name);
+      return words.whichPlace(name);
     case 'newPlace':
       return words.newPlace(command.place?.name ?? '');
     case 'unread':

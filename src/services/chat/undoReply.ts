@@ -1,6 +1,6 @@
+import {isSameName} from '../../utils/names';
 import {isUndoOpen, planUndo} from '../stock/undo';
 import {cardItemIds, cardLines} from './cards';
-import {isSameName} from './corrections';
 import {decline, pastTheCard, type Response, type Turn} from './turn';
 
 /** Throws a `Refusal` when the change is no longer on offer. */
