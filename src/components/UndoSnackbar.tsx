@@ -77,7 +77,12 @@ const useStyles = paletteStyles(palette => ({
     borderRadius: RADIUS.field,
     backgroundColor: palette.snackbar,
   },
-  message: {flex: 1, marginLeft: SPACE.lg, marginVertical: SPACE.md},
+  message: {
+    flex: 1,
+    minWidth: 0,
+    marginLeft: SPACE.lg,
+    marginVertical: SPACE.md,
+  },
   undo: {
     alignSelf: 'stretch',
     justifyContent: 'center',
