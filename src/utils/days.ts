@@ -5,12 +5,14 @@ const DAY_FORMAT = 'YYYY-MM-DD';
 
 /** In UTC every day has 24 hours, so clock changes cannot bend day counts. */
 export function dayMoment(day: Day): moment.Moment {
-  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number);
-  return moment.utc([year, month - 1, date]);
+  return moment.utc(Date.parse(day));
 }
 
 export function toDay(value: moment.Moment): Day {
-  return value.format(DAY_FORMAT);
+  // By hand, because the parser does this often and `format` is slow on Hermes.
+  const pad = (part: number, length: number): string =>
+    String(part).padStart(length, '0');
+  return `${pad(value.year(), 4)}-${pad(value.month() + 1, 2)}-${pad(value.date(), 2)}`;
 }
 
 /** The local calendar day of an instant. */
@@ -25,7 +27,7 @@ export function makeDay(year: number, month: number, date: number): Day | null {
 }
 
 export function isDay(text: string): boolean {
-  return /^\d{4}-\d\d-\d\d$/.test(text) && dayMoment(text).isValid();
+  return /^\d{4}-\d\d-\d\d$/.test(text) && toDay(dayMoment(text)) === text;
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -4,6 +4,8 @@ const EMOJI =
   /[\u2190-\u21ff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\ufe0f\u200d\ud800-\udfff]/g;
 const INVISIBLE = /[^\S\n]|[\p{Cc}\u200b](?<!\n)/gu;
 const FACES = /[ㅋㅎㅠㅜㄷㅡ]+|\^+[_.-]?\^*|:[)(]|;{2,}|…|\.{2,}/g;
+/** A key hit after the last syllable: 보여줘ㅓ. ㄱㄱ and ㄴㄴ are words. */
+const STRAY_KEYS = /[ㅏ-ㅣ]+|(?<=[가-힣])[ㄱ-ㅎ](?![ㄱ-ㅎ])/g;
 const BULLET =
   /^(?:[-*•·ㄴ] |[-*•·](?=\D)|\d{1,2}[.)](?: (?=\D)|(?=[가-힣])))/gm;
 
@@ -18,6 +20,7 @@ export function clean(message: string): string {
     .replace(EMOJI, ' ')
     .replace(INVISIBLE, ' ')
     .replace(FACES, ' ')
+    .replace(STRAY_KEYS, ' ')
     .replace(/ +/g, ' ')
     .replace(/ ?\n[\n ]*/g, '\n')
     .trim()

@@ -26,6 +26,7 @@ export const STANCES: Record<Sense, Stance> = {
   record: 'add',
   arrive: 'add',
   use: 'use',
+  snack: 'use',
   deduct: 'use',
   runOut: 'use',
   discard: 'discard',

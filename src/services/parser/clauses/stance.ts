@@ -17,6 +17,7 @@ export interface Piece extends Omit<Clause, 'stance'> {
   asked: boolean;
 }
 
+const GAVE = /[줬줌]|보냈/;
 const WILLING = /[게께]요?$/;
 
 function asksAboutStock({tokens, verb}: Piece): boolean {
@@ -30,7 +31,7 @@ function asksAboutStock({tokens, verb}: Piece): boolean {
       token.kind === 'cue' &&
       (isCue(token, 'where', 'howMuch') ||
         (isCue(token, 'what', 'urgent') &&
-          !(isCommand && tokens.some(isWord)))),
+          !((isCommand || tokens.some(isExact)) && tokens.some(isWord)))),
   );
 }
 
@@ -81,8 +82,16 @@ function announcesStock({tokens, asked}: Piece, verb: VerbToken): boolean {
   );
 }
 
+/** `엄마가 줬어` brings a thing in, and `친구 줬어` does not. */
+function givesAway(source: Source, tokens: Token[], verb: VerbToken): boolean {
+  return (
+    GAVE.test(lettersOf(source, verb)) &&
+    !tokens.some(it => it.kind === 'aside' && it.about === 'who')
+  );
+}
+
 /** The verb's own meaning, where the words before it allow that meaning. */
-function senseStance(piece: Piece, verb: VerbToken): Stance {
+function senseStance(source: Source, piece: Piece, verb: VerbToken): Stance {
   const {tokens} = piece;
   const last = lastOf(tokens);
   switch (verb.sense) {
@@ -91,7 +100,11 @@ function senseStance(piece: Piece, verb: VerbToken): Stance {
         ? 'add'
         : 'unknown';
     case 'arrive':
-      return tokens.some(isExact) ? 'add' : 'remark';
+      return tokens.some(isExact) && !givesAway(source, tokens, verb)
+        ? 'add'
+        : 'remark';
+    case 'snack':
+      return tokens.some(isExact) ? 'use' : 'unknown';
     case 'do':
       // 냉동했어 and 3개로 해줘 are ours, and 청소 해줘 is not.
       if (last?.kind === 'place' && last.isState) {
@@ -135,7 +148,7 @@ function linkHappened(
 /** The app can be told to store or move a thing, but not to buy or eat it. */
 function isInstruction(verb: VerbToken, tokens: Token[]): boolean {
   const needsPast =
-    isVerb(verb, 'buy', 'use', 'runOut', 'arrive') ||
+    isVerb(verb, 'buy', 'use', 'snack', 'runOut', 'arrive') ||
     (verb.mood !== 'request' && isVerb(verb, 'discard', 'remain')) ||
     (verb.mood === 'present' && verb.sense === 'deduct');
   return (
@@ -205,7 +218,7 @@ export function stanceOf(
   if (!verb) {
     return verblessStance(source, piece);
   }
-  const stance = senseStance(piece, verb);
+  const stance = senseStance(source, piece, verb);
   if (isTalk(stance) && stance !== 'undo') {
     return stance;
   }

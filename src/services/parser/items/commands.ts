@@ -105,7 +105,11 @@ function placesOf(
     action === 'move' ||
     action === 'mention' ||
     (action === 'edit' && entry.place?.particle === 'to');
-  return goesThere ? {place, from} : {place: null, from: from ?? place};
+  // `싱크대에 버렸어` says where it went, which is no place of ours.
+  const isAway = place?.id === null && entry.place?.particle === 'at';
+  return goesThere
+    ? {place, from}
+    : {place: null, from: from ?? (isAway ? null : place)};
 }
 
 function commandOf(source: Source, manner: Manner, entry: Entry): Command {

@@ -8,7 +8,14 @@ import {
   wordBetween,
   type WordToken,
 } from '../tokens';
-import {hasParticle, isCue, isKind, isKnownThing, stemOf} from '../tokenTests';
+import {
+  hasMood,
+  hasParticle,
+  isCue,
+  isKind,
+  isKnownThing,
+  stemOf,
+} from '../tokenTests';
 import {PERSON_ENDINGS} from '../words/cues';
 import {isGoods} from '../words/goods';
 import {LOOKALIKE_ENDINGS, NOT_GOODS, OCCASIONS} from '../words/nouns';
@@ -107,8 +114,13 @@ function settleAt(
   const stores =
     (isAdding(scene) || scene.action === 'move' || scene.action === 'query') &&
     !scene.buysOnly;
+  const isPackedFirst =
+    hasMood(tokens[index + 1], 'link', 'bare') &&
+    tokens[index + 2]?.kind === 'place';
   const isContainer =
-    tokens[index - 1]?.kind === 'place' || tokens[index + 1]?.kind === 'aside';
+    isPackedFirst ||
+    tokens[index - 1]?.kind === 'place' ||
+    tokens[index + 1]?.kind === 'aside';
   return stores && !isContainer && !word.inStock && !isOccasion(stem)
     ? asNewPlace(source, word)
     : setAside(word, 'manner');

@@ -151,7 +151,12 @@ function settleCue(token: CueToken, spot: Spot): Token {
         !token.particle &&
         (leadsWord || next?.kind === 'amount') &&
         previous?.kind !== 'amount';
-      return isName ? asWord(token, 'optional') : asAside(token, 'who');
+      return isName
+        ? asWord(token, 'optional')
+        : asAside(
+            token,
+            hasParticle(token, 'subject', 'topic', 'also') ? 'who' : 'origin',
+          );
     }
     case 'soft':
       return settleSoftWord(token, spot);
@@ -164,6 +169,9 @@ function settleCue(token: CueToken, spot: Spot): Token {
     case 'yes':
       return asFiller(token);
     case 'urgent':
+      if (leadsWord && previous?.kind === 'aside') {
+        return asAside(token, 'when');
+      }
       return leadsWord
         ? {...asWord(token, 'describes'), optional: true}
         : token;

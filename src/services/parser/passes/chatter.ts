@@ -13,6 +13,7 @@ import {
   isWord,
   leadsName,
 } from '../tokenTests';
+import {INTERJECTION} from '../words/cues';
 import {LOOSE_SENTENCE_END, RETRACTION} from '../words/endings';
 
 function bearsOnStock(source: Source, token: Token): boolean {
@@ -66,7 +67,16 @@ function endsChatter(
       endsSentence(token) && isVerb(token, 'feel', 'other', 'exist', 'lack')
     );
   }
-  if (isMark(token, 'stop')) {
+  if (
+    token.kind === 'word' &&
+    INTERJECTION.test(text.slice(token.start, token.end))
+  ) {
+    return (
+      tokens.slice(0, index).every(it => isKind(it, 'cue', 'mark')) &&
+      tokens[index + 1]?.kind !== 'amount'
+    );
+  }
+  if (isMark(token, 'stop') || text.charAt(token.start) === '~') {
     // It may close a name that the next sentence stores, or stand inside one.
     const isInsideName =
       tokens[index - 1]?.kind === 'word' &&

@@ -11,6 +11,7 @@ import {
   unitOf,
 } from '../tokenTests';
 import {GLUED_COUNTERS} from '../words/counters';
+import {STOCK_SENSES} from '../words/verbs';
 
 /** A token that plainly closes what was typed before it. */
 function closes(token: Token): boolean {
@@ -42,6 +43,12 @@ function endsInGrammar(source: Source, before: Token, last: Token): boolean {
         GLUED_COUNTERS.has(unitOf(last) ?? '개')
       );
     case 'verb':
+      if (
+        isCue(before, 'greeting', 'soft', 'none', 'about', 'person') &&
+        !particleOf(before)
+      ) {
+        return STOCK_SENSES.has(last.sense) && !leadsName(last);
+      }
       return !leadsName(last) || !(followsStranger || isKind(before, 'amount'));
     case 'date':
       return (

@@ -100,7 +100,7 @@ function withoutDate(
     return [asWord(word), false];
   }
   if (isRemark(next, tokens[ahead + 1])) {
-    return [asAside(word, 'when'), false];
+    return [asAside(word, 'when'), next?.kind === 'word'];
   }
   const takesNext = isKind(next, 'word', 'amount');
   const date = unreadableDate(source, takesNext && next ? next : word);

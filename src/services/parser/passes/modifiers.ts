@@ -59,7 +59,9 @@ function isAside(verb: VerbToken, spot: Spot, buys: boolean): boolean {
   const isHabit = source.text.endsWith('던', verb.end);
   if (mood === 'describing') {
     return (
-      saysWho(previous) || (sense === 'exist' && previous?.kind !== 'word')
+      saysWho(previous) ||
+      (sense === 'arrive' && lengthOf(verb) > 2) ||
+      (sense === 'exist' && previous?.kind !== 'word')
     );
   }
   if (mood === 'intended') {

@@ -41,8 +41,10 @@ function goesOnName(token: Token | undefined): boolean {
 }
 
 /** 비비고: a cooking verb that links, with nothing to cook. */
-function lacksObject(verb: VerbToken, previous: Token | undefined): boolean {
-  const hasObject = previous?.kind === 'word' || previous?.kind === 'amount';
+function lacksObject(verb: VerbToken, {source, previous}: Spot): boolean {
+  const hasObject =
+    previous?.kind === 'amount' ||
+    (previous?.kind === 'word' && !isUnfinished(source, previous));
   return (
     verb.mood === 'link' &&
     !verb.past &&
@@ -90,12 +92,13 @@ function standsForName(
 }
 
 /** 사조, 짜요짜요, 빙그레 따옴: a verb before a word that is neither a command nor its denial. */
-function isIdleVerb(verb: VerbToken, {source, previous}: Spot): boolean {
+function isIdleVerb(verb: VerbToken, spot: Spot): boolean {
+  const {source, previous} = spot;
   if (leadsName(verb) || verb.mood === 'reason') {
     return false;
   }
   if (verb.mood === 'link') {
-    return lacksObject(verb, previous) && !source.text.endsWith('서', verb.end);
+    return lacksObject(verb, spot) && !source.text.endsWith('서', verb.end);
   }
   const isShort = lengthOf(verb) <= SHORT_VERB;
   const isInside = isUnfinished(source, previous);
@@ -115,13 +118,13 @@ function isIdleVerb(verb: VerbToken, {source, previous}: Spot): boolean {
 }
 
 function isVerbInName(verb: VerbToken, spot: Spot): boolean {
-  const {previous, next} = spot;
+  const {next} = spot;
   if (standsForName(verb, spot)) {
     return true;
   }
   const isAskedAbout = isVerb(next, 'exist', 'remain') || isCue(next, 'where');
   return isAskedAbout
-    ? lacksObject(verb, previous)
+    ? lacksObject(verb, spot)
     : goesOnName(next) && isIdleVerb(verb, spot);
 }
 

@@ -15,7 +15,7 @@ import {
   PROVENANCE,
 } from '../words/endings';
 import {isGoods, SHORT_GOODS} from '../words/goods';
-import {DESCRIBING, LOOKALIKE_ENDINGS} from '../words/nouns';
+import {DESCRIBING, LOOKALIKE_ENDINGS, NOT_GOODS} from '../words/nouns';
 import {
   AFTER_CONSONANT,
   AFTER_VOWEL,
@@ -43,6 +43,7 @@ function fits(stem: string, particle: string): boolean {
   if (
     stem.length === 1 &&
     !SHORT_GOODS.has(stem) &&
+    !NOT_GOODS.has(stem) &&
     !UNMISTAKABLE.includes(first)
   ) {
     return false;

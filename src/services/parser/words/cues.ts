@@ -92,3 +92,7 @@ export const PRONOUNS = setOf(
 
 /** Fillers that stay in a name when they lead into a description: 바로 먹는 고구마. */
 export const NAME_ADVERBS = setOf('바로 더 잘 참 딱 꼭 막 함께 그냥');
+
+/** A sound drawn out or repeated, which no list could hold: 저어, 자자, 으아아, 오예. */
+export const INTERJECTION =
+  /^[아어오우으에음흠자저그야예와헐앗하휴호후잉엉옹악윽]{2,}$/;

@@ -3,14 +3,14 @@ import {entriesOf, setOf, SuffixList, WordList} from '../wordList';
 const PARTICLE_WORDS = {
   object: '을 를',
   topic: '은 는',
-  subject: '이 가 께서',
+  subject: '이 가 가요 께서',
   also: '도',
-  only: '만 만을 만요 뿐 나 이나',
+  only: '만 만을 뿐 나 이나',
   /** Takes a negation to mean "only": 3개밖에 안 남았어. */
   butFor: '밖에',
   join: '랑 이랑 하고 하구 와 과 이고 이구 이고요 이며',
-  at: '에 에다 에다가 에는 엔 에도 에만 에요 에다요 다가 만에',
-  to: '로 으로 로는 으로는 로요 으로요 로다가 행',
+  at: '에 에다 에다가 에는 엔 에도 에만 다가 만에',
+  to: '로 으로 로는 으로는 로다가 행',
   from: '에서 에서는 에선 한테 한테서 에게 에게서 께 로부터 서',
   of: '의',
   until: '까지 까지야 까지요 까지예요 까지임 까지입니다 까지로 까진데',
@@ -27,12 +27,27 @@ const PARTICLE_WORDS = {
 
 export type Particle = keyof typeof PARTICLE_WORDS;
 
-/** Each also without its doubled consonant, as thumbs type it: 엿어. */
+const TAKES_YO: readonly Particle[] = [
+  'object',
+  'topic',
+  'also',
+  'only',
+  'join',
+  'at',
+  'to',
+  'from',
+];
+
+/** Each also with the 요 of speech (을요), and as thumbs misspell it (엿어). */
 export const PARTICLES = new WordList(
   entriesOf(PARTICLE_WORDS).flatMap(([word, role]): [string, Particle][] =>
-    [...new Set([word, word.replace('였', '엿').replace('었', '엇')])].map(
-      it => [it, role],
-    ),
+    [
+      ...new Set([
+        word,
+        word.replace('였', '엿').replace('었', '엇'),
+        TAKES_YO.includes(role) ? `${word}요` : word,
+      ]),
+    ].map(it => [it, role]),
   ),
 );
 
@@ -44,9 +59,9 @@ export const FIRM_PARTICLES = setOf(
 /** Particles that can be told on a word that is not in stock. */
 export const OPEN_PARTICLES = new SuffixList(
   entriesOf<Particle>({
-    object: PARTICLE_WORDS.object,
-    topic: PARTICLE_WORDS.topic,
-    subject: PARTICLE_WORDS.subject,
+    object: '을 를 을요 를요',
+    topic: '은 는 은요 는요',
+    subject: '이 가 께서',
     also: PARTICLE_WORDS.also,
     join: '랑 이랑 하고 하구 와 과',
     at: '에 에다 에다가 에는 에도 에요',

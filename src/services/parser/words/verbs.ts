@@ -8,6 +8,8 @@ export const VERBS = {
   /** Only in the past: 먹어 is no command to the app. */
   use: `먹다/머거/묵어 마시다/마시 쓰다 드시다 잡수시다 잡수다 먹이다 비우다 해치우다 끝내다 뜯어먹다
     처먹다 바르다 들이키다`,
+  /** Means `use` only with a number: 까먹었어 alone is "I forgot". */
+  snack: '까먹다 조지다 때리다 털다',
   deduct: '빼다',
   discard: '버리다/버러/버리 내버리다 치우다 내다버리다 갖다버리다',
   runOut: '떨어지다 동나다 바닥나다',
@@ -49,6 +51,7 @@ export type Sense = keyof typeof VERBS;
 /** Senses that take from a lot, and so can go with 다. */
 export const CONSUMING_SENSES: ReadonlySet<Sense> = new Set([
   'use',
+  'snack',
   'deduct',
   'discard',
   'runOut',
@@ -101,11 +104,10 @@ export const VERBAL_NOUNS: Partial<Record<Sense, string>> = {
 
 /** Like `VERBAL_NOUNS`, but alone they are plain nouns: 손질 고등어. */
 export const ACTIVITIES: Partial<Record<Sense, string>> = {
-  arrive: '주문 선물',
+  arrive: '주문 선물 세일 할인 행사',
   make: '수확 김장 요리 포장 개봉 준비 직구',
-  other: '세일 할인 행사',
   prepare: '손질 소분 해동 세척 양념 밀봉 숙성 진공포장',
-  spoil: '만료 경과 부패 변질',
+  spoil: '만료 임박 경과 부패 변질',
 };
 
 /** Helper verbs, which follow an infinitive: 넣어 놓다, 먹어 버리다. */
