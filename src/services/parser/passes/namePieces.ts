@@ -77,8 +77,12 @@ function standsForName(
   if (!(isExact(next) || (verb.guessed && isVerb(next, 'put')))) {
     return false;
   }
+  // 정리함 and 보관함 are boxes as well as verbs.
   const isCommand =
-    (canWrite(verb) && verb.mood !== 'plan' && lengthOf(verb) > 1) ||
+    (canWrite(verb) &&
+      verb.mood !== 'plan' &&
+      lengthOf(verb) > 1 &&
+      !source.text.endsWith('함', verb.end)) ||
     isVerb(verb, 'undo', 'show', 'do');
   const hasName =
     previous?.kind === 'amount' ||
