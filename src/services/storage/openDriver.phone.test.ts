@@ -28,6 +28,16 @@ test('goes on working after a native error', async () => {
   await core.store.close();
 });
 
+test('rejects, and does not hang, when every read fails', async () => {
+  const core = await openTestCore(await openDriver());
+  native.failOn(/^SELECT/);
+  await expect(core.stock.usageOf('any')).rejects.toMatchObject({
+    message: 'disk I/O error',
+  });
+  native.failOn(null);
+  await core.store.close();
+});
+
 test("knows a full disk by the binding's error", async () => {
   const core = await openTestCore(await openDriver());
   native.database.pragma('max_page_count = 1');
