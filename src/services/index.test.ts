@@ -85,6 +85,16 @@ test('going to the background ends Undo', async () => {
   await expectRefusal(home.stock.undo(change.id), 'undoExpired');
 });
 
+test('the permission prompt does not end Undo', async () => {
+  const device = createLocalDevice();
+  device.notifications.request = () => new Promise(() => {});
+  const home = await openHousehold(device);
+  await home.put({date: '2026-03-20'});
+  home.enterBackground();
+  await home.stock.undo(home.store.get().undo!.change.id);
+  expect(home.store.get().items).toEqual([]);
+});
+
 test('a return to the app purges history older than 30 days', async () => {
   const home = await openHousehold(createLocalDevice());
   const {id} = await home.put();

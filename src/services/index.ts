@@ -80,7 +80,12 @@ export async function openServices(parts: ServiceParts): Promise<Services> {
       caughtUp = catchUp();
       return settled();
     },
-    enterBackground: () => core.store.withdrawUndo(),
+    enterBackground() {
+      // Android counts its own permission prompt as leaving the app.
+      if (!alerts.permission.isAsking()) {
+        core.store.withdrawUndo();
+      }
+    },
     async deleteAllData() {
       await core.store.erase();
       await unawaited(flags.clear());

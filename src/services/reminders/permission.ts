@@ -6,6 +6,8 @@ import type {FlagService} from '../device/flags';
 export interface PermissionService extends Observable<PermissionStatus> {
   refresh(): Promise<void>;
   request(): Promise<void>;
+  /** The system's prompt is on the screen. */
+  isAsking(): boolean;
   openSystemSettings(): Promise<void>;
 }
 
@@ -14,6 +16,7 @@ export function createPermission(
   flags: FlagService,
 ): PermissionService {
   const status = createCell<PermissionStatus>('unasked');
+  let asking = false;
 
   function learn(allowed: boolean): void {
     // Android 13 reports a refusal before it has ever asked.
@@ -30,8 +33,14 @@ export function createPermission(
     refresh: async () => learn(await notifications.isAllowed()),
     async request() {
       flags.change({notificationsAsked: true});
-      learn(await notifications.request());
+      asking = true;
+      try {
+        learn(await notifications.request());
+      } finally {
+        asking = false;
+      }
     },
+    isAsking: () => asking,
     openSystemSettings: () => notifications.openSystemSettings(),
   };
 }
