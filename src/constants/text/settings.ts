@@ -52,6 +52,7 @@ const en = {
       'Every item, message, place and setting is erased from this phone, and reminders are cancelled. This cannot be undone.',
     confirm: 'Delete all',
     deleted: 'All data was deleted.',
+    unfinished: "Couldn't finish deleting. Please try again.",
   },
   about: {
     title: 'About',
@@ -111,6 +112,7 @@ const ko: typeof en = {
       '품목, 대화, 장소, 설정이 이 휴대폰에서 모두 지워지고 알림도 취소돼요. 되돌릴 수 없어요.',
     confirm: '모두 삭제',
     deleted: '모든 데이터를 삭제했어요.',
+    unfinished: '삭제를 끝내지 못했어요. 다시 시도해 주세요.',
   },
   about: {
     title: '안내',

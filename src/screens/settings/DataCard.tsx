@@ -42,7 +42,8 @@ export function DataCard(): ReactElement {
           write(() => deleteAllData().then(() => setStep('done')))
         }
         onCancel={close}>
-        {failure !== null && <ErrorNotice message={failure} />}
+        {/* Not the usual "nothing changed": the last step can fail after the rest is gone. */}
+        {failure !== null && <ErrorNotice message={text.unfinished} />}
       </ConfirmDialog>
     </>
   );
