@@ -2,6 +2,8 @@ import moment from 'moment';
 import type {Day, Instant} from '../types/time';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
+/** A month and day that passed this lately mean that day, not next year's. */
+const RECENT_DAYS = 30;
 
 /** In UTC every day has 24 hours, so clock changes cannot bend day counts. */
 export function dayMoment(day: Day): moment.Moment {
@@ -37,6 +39,27 @@ export function addDays(day: Day, count: number): Day {
 /** Clamps to the end of a shorter month. */
 export function addMonths(day: Day, count: number): Day {
   return toDay(dayMoment(day).add(count, 'months'));
+}
+
+export function lastDayOf(year: number, month: number): Day | null {
+  const first = makeDay(year, month, 1);
+  return first && makeDay(year, month, dayMoment(first).daysInMonth());
+}
+
+/** The day that a month and day mean with no year. Null if there is none by next year. */
+export function comingDay(month: number, date: number, today: Day): Day | null {
+  const earliest = addDays(today, -RECENT_DAYS);
+  for (
+    let year = dayMoment(earliest).year();
+    year <= dayMoment(today).year() + 1;
+    year++
+  ) {
+    const day = makeDay(year, month, date);
+    if (day !== null && day >= earliest) {
+      return day;
+    }
+  }
+  return null;
 }
 
 /** Negative when `day` has passed. */

@@ -1,11 +1,6 @@
 import moment from 'moment';
 import type {Day} from '../types/time';
-import {addDays, addMonths, makeDay} from './days';
-
-/** As in chat, a day without a year may have passed this recently. */
-const RECENT_PAST_DAYS = 30;
-/** Far enough to reach a February 29. */
-const YEARS_TO_TRY = [-1, 0, 1, 2, 3, 4];
+import {comingDay, lastDayOf, makeDay} from './days';
 
 const LABELS = /\(.\)|까지|\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*/g;
 const DAY_OF_MONTH = /\b0?(\d\d?)(st|nd|rd|th)?\b/;
@@ -14,21 +9,6 @@ const PACKED = /^(\d{4}|\d\d)?(\d\d)(\d\d)$/;
 const NAMED_MONTH_FORMATS = ['MMM D YYYY', 'D MMM YYYY', 'YYYY MMM D'].flatMap(
   format => [format, format.replace('MMM', 'MMMM')],
 );
-
-function comingDay(month: number, date: number, today: Day): Day | null {
-  const earliest = addDays(today, -RECENT_PAST_DAYS);
-  const year = Number(today.slice(0, 4));
-  return (
-    YEARS_TO_TRY.map(offset => makeDay(year + offset, month, date)).find(
-      day => day !== null && day >= earliest,
-    ) ?? null
-  );
-}
-
-function lastDayOf(year: number, month: number): Day | null {
-  const first = makeDay(year, month, 1);
-  return first && addDays(addMonths(first, 1), -1);
-}
 
 /** With the year last, only when month and day cannot be taken for each other. */
 function yearLast(a: number, b: number, year: number): Day | null {

@@ -1,5 +1,11 @@
 import type {Day} from '../../../types/time';
-import {addDays, addMonths, dayMoment, makeDay} from '../../../utils/days';
+import {
+  addMonths,
+  comingDay,
+  dayMoment,
+  lastDayOf,
+  makeDay,
+} from '../../../utils/days';
 import type {Source} from '../tokens';
 import {type Match, matchAt, numberIn} from '../wordList';
 import {
@@ -12,8 +18,6 @@ import {
 import {type DayReading, dayReading, retold} from './dayReading';
 import {readPlainNumbers} from './number';
 
-/** A month and day that passed this lately mean that day, not next year's. */
-const RECENT_DAYS = 30;
 const CENTURY = 2000;
 
 const FULL_DATE =
@@ -28,22 +32,18 @@ type DayOfMonth = number | 'last' | 'vague';
 const fullYear = (year: number): number => (year < 100 ? CENTURY + year : year);
 
 function dayIn(year: number, month: number, date: DayOfMonth): Day | null {
-  const first = makeDay(year, month, 1);
-  if (first === null || date === 'vague') {
+  if (date === 'vague') {
     return null;
   }
-  return makeDay(
-    year,
-    month,
-    date === 'last' ? dayMoment(first).daysInMonth() : date,
-  );
+  return date === 'last' ? lastDayOf(year, month) : makeDay(year, month, date);
 }
 
 function nextDayIn(today: Day, month: number, date: DayOfMonth): Day | null {
-  const earliest = date === 'last' ? today : addDays(today, -RECENT_DAYS);
-  const year = dayMoment(today).year();
-  const days = [year - 1, year, year + 1].map(it => dayIn(it, month, date));
-  return days.find(day => day !== null && day >= earliest) ?? null;
+  if (typeof date === 'number') {
+    return comingDay(month, date, today);
+  }
+  const now = dayMoment(today);
+  return dayIn(now.year() + (month > now.month() ? 0 : 1), month, date);
 }
 
 function dayInMonthFrom(
