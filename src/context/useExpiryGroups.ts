@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {type ExpiryGroup, expiryGroups} from '../services/stock/expiryGroups';
-import {useStore} from './ServicesContext';
+import {useShownItems} from './useShownItems';
 import {useToday} from './TodayContext';
 
 export function useExpiryGroups(): ExpiryGroup[] {
-  const items = useStore(state => state.items);
+  const items = useShownItems();
   const today = useToday();
   return useMemo(() => expiryGroups(items, today), [items, today]);
 }

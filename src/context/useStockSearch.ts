@@ -5,7 +5,7 @@ import {sortItems} from '../services/stock/sorts';
 import type {Highlighter, ItemSort} from '../types/inventory';
 import type {Item} from '../types/stock';
 import {tidyName} from '../utils/names';
-import {useStore} from './ServicesContext';
+import {useShownItems} from './useShownItems';
 
 const MOST_NEAR_NAMES = 5;
 const SYLLABLE_PAUSE_MS = 500;
@@ -31,7 +31,7 @@ function isComposing(before: string, after: string): boolean {
 }
 
 export function useStockSearch(typed: string, sort: ItemSort): StockSearch {
-  const items = useStore(state => state.items);
+  const items = useShownItems();
   const search = useMemo(
     () => createSearch(sortItems(items, sort)),
     [items, sort],

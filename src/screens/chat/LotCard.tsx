@@ -33,15 +33,15 @@ export function LotCard({message, lot, change}: Props): ReactElement {
   // Once the date has been changed, this card no longer speaks for it.
   const liveDate = item?.date === lot.date ? lot.date : null;
   const dateIsNews = change !== undefined && before?.date !== lot.date;
-  const reminderMissed = useStore(
-    ({settings}) =>
-      dateIsNews &&
-      missesReminder(
-        {id: lot.itemId, date: liveDate},
-        settings,
-        message.createdAt,
-      ),
-  );
+  const leadDays = useStore(({settings}) => settings.leadDays);
+  const reminderHour = useStore(({settings}) => settings.reminderHour);
+  const reminderMissed =
+    dateIsNews &&
+    missesReminder(
+      {id: lot.itemId, date: liveDate},
+      {leadDays, reminderHour},
+      message.createdAt,
+    );
 
   const remarks: Remark[] = [];
   if (lot.dateEstimated && item) {

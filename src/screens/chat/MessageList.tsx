@@ -23,7 +23,7 @@ import type {Outgoing} from './useOutbox';
 import {Waiting} from './Waiting';
 
 /** Screens' worth of rows that stay mounted, however long the history is. */
-const WINDOW_SIZE = 7;
+const WINDOW_SIZE = 5;
 
 export interface MessageListHandle {
   showLatest(): void;
