@@ -14,7 +14,7 @@ export type Intent =
   | 'answer'
   | 'unknown';
 
-/** The spec's parser output, one for each item. Quantity is a plain decimal. */
+/** The parser's output as a report shows it, one for each item. Quantity is a plain decimal. */
 export interface ParseRecord {
   intent: Intent;
   name: string | null;

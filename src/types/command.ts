@@ -54,4 +54,8 @@ export interface Command {
   /** Where it is now. */
   from: SaidPlace | null;
   date: SaidDate | null;
+  /** Its 다 is said of the lots that have gone off, not of every one. */
+  someLots?: boolean;
+  /** An add of something in stock that was only handled: `대파 썰어서 냉동실에`. */
+  mayBeMove?: boolean;
 }

@@ -46,6 +46,7 @@ export type Doubt =
   | 'nearName'
   | 'whichPlace'
   | 'whichLot'
+  | 'newOrMoved'
   | 'newPlace'
   | 'unread';
 

@@ -21,7 +21,12 @@ const en = {
     nameTooLong: 'That name is over 40 characters. What is a shorter one?',
     place: 'Which storage place?',
     amount: (name: string) => `How much ${name}?`,
-    amountIn: (name: string, unit: string) => `How much ${name}, in ${unit}?`,
+    amountOf: {
+      use: (name: string) => `How much ${name} did you use?`,
+      discard: (name: string) => `How much ${name} did you discard?`,
+      move: (name: string) => `How much ${name} did you move?`,
+      recount: (name: string) => `How much ${name} is left?`,
+    },
     amountRange: 'It can be from 0.01 to 9999.',
     packSize: (name: string, pack: string, unit: string) =>
       `${name} is counted in ${pack}. How many ${unit} does one ${pack} hold?`,
@@ -31,6 +36,8 @@ const en = {
       `There is no “${name}”. Did you mean ${count > 1 ? 'one of these' : nearest}?`,
     whichPlace: (name: string) => `${name} from which place?`,
     whichLot: 'Which one?',
+    newOrMoved: (name: string) =>
+      `Did you move the ${name} already in stock, or is this new?`,
     newPlace: (place: string) =>
       `There is no place called “${place}” yet. Create it?`,
     unread: (words: string) =>
@@ -43,10 +50,13 @@ const en = {
     cancel: 'Cancel',
     yes: 'Yes',
     no: 'No',
+    moved: 'Moved it',
+    bought: "It's new",
     all: 'All',
     half: 'Half',
     noDate: 'No date',
     restToo: 'The rest too',
+    keepLonger: 'Keep for a month',
     tomorrow: 'Tomorrow',
     threeDays: '3 days',
     week: '1 week',
@@ -55,6 +65,7 @@ const en = {
   answer: {
     one: (name: string, place: string, amount: string) =>
       `${name}: ${amount} in ${place}.`,
+    until: (day: string) => `Its date is ${day}.`,
     several: (count: number) => `${count} in stock.`,
     none: (name: string) => `There is no ${name} in stock.`,
     noneThere: (name: string, place: string) =>
@@ -78,7 +89,7 @@ const en = {
     dropped: 'Cancelled. Nothing was saved.',
     nothingToUndo: 'There is nothing to undo.',
     tooLateToUndo:
-      'Undo works for 10 seconds. Open the item to edit or delete it.',
+      'Undo works for 10 seconds. Correct it by saying, for example, “아니 2개”, or open the item.',
     greeting: 'Hello! Tell me what you stored, used or are looking for.',
     thanks: 'Any time.',
   },
@@ -104,15 +115,22 @@ const ko: typeof en = {
     nameTooLong: '이름이 40자를 넘어요. 짧게 뭐라고 할까요?',
     place: '어디에 보관할까요?',
     amount: name => `${name} 수량은 얼마인가요?`,
-    amountIn: (name, unit) => `${name} 수량은 몇 ${unit}인가요?`,
+    amountOf: {
+      use: name => `${josa(name, '을/를')} 얼마나 쓰셨어요?`,
+      discard: name => `${josa(name, '을/를')} 얼마나 버리셨어요?`,
+      move: name => `${josa(name, '을/를')} 얼마나 옮기셨어요?`,
+      recount: name => `${josa(name, '이/가')} 얼마나 남았나요?`,
+    },
     amountRange: '0.01부터 9999까지 적을 수 있어요.',
     packSize: (name, pack, unit) =>
       `${josa(name, '은/는')} ${pack} 단위로 세고 있어요. 한 ${pack}에 몇 ${unit} 들어 있나요?`,
     date: words => `“${words}” 부분을 날짜로 읽지 못했어요. 언제까지인가요?`,
     nearName: (name, nearest, count) =>
-      `${josa(name, '은/는')} 없어요. ${count > 1 ? '이 중에 있나요' : `혹시 ${nearest}인가요`}?`,
+      count > 1 ? `어느 ${name} 말씀이세요?` : `${nearest} 말씀이세요?`,
     whichPlace: name => `어디에 있는 ${name}인가요?`,
     whichLot: '어느 것인가요?',
+    newOrMoved: name =>
+      `있던 ${josa(name, '을/를')} 옮긴 건가요, 새로 들인 건가요?`,
     newPlace: place => `“${place}” 장소는 아직 없어요. 새로 만들까요?`,
     unread: words => `“${words}” 부분이 확실하지 않아요. 이대로 저장할까요?`,
     replaces: names => `앞서 말한 ${josa(names, '은/는')} 저장하지 않았어요.`,
@@ -123,10 +141,13 @@ const ko: typeof en = {
     cancel: '취소',
     yes: '네',
     no: '아니요',
+    moved: '옮겼어요',
+    bought: '새로 들였어요',
     all: '전부',
     half: '절반',
     noDate: '날짜 없음',
     restToo: '나머지도 전부',
+    keepLonger: '날짜를 한 달 뒤로',
     tomorrow: '내일',
     threeDays: '3일',
     week: '1주',
@@ -135,6 +156,7 @@ const ko: typeof en = {
   answer: {
     one: (name, place, amount) =>
       `${josa(name, '은/는')} ${place}에 ${amount} 있어요.`,
+    until: day => `${day}까지예요.`,
     several: count => `${count}건 있어요.`,
     none: name => `${josa(name, '은/는')} 재고에 없어요.`,
     noneThere: (name, place) => `${place}에는 ${josa(name, '이/가')} 없어요.`,
@@ -157,7 +179,7 @@ const ko: typeof en = {
     dropped: '취소했어요. 저장한 내용은 없어요.',
     nothingToUndo: '되돌릴 내용이 없어요.',
     tooLateToUndo:
-      '되돌리기는 10초 안에만 할 수 있어요. 품목을 열어서 고치거나 삭제해 주세요.',
+      '되돌리기는 10초 안에만 할 수 있어요. “아니 2개”처럼 고쳐 말하거나 품목을 열어 주세요.',
     greeting: '안녕하세요! 넣은 것, 쓴 것, 찾는 것을 말씀해 주세요.',
     thanks: '언제든 말씀해 주세요.',
   },

@@ -65,7 +65,7 @@ const ko: StockText = {
   dateKinds: {
     sellBy: '유통기한',
     useBy: '소비기한',
-    checkBy: '확인일',
+    checkBy: '확인할 날',
     none: '날짜 없음',
   },
   estimate: '추정 날짜 — 포장을 확인하세요',

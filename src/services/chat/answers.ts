@@ -1,5 +1,5 @@
 import type {Action, Command} from '../../types/command';
-import type {Draft, DraftCommand, Question} from '../../types/dialogue';
+import type {Doubt, Draft, DraftCommand, Question} from '../../types/dialogue';
 import {isSameName} from '../../utils/names';
 import type {Reading} from '../parser/reading';
 import {namePatch, type Patch, signalPatch, slotPatch} from './patches';
@@ -48,19 +48,29 @@ function fitsAction(asked: DraftCommand, {action, name}: Command): boolean {
     name === null &&
     (action === 'edit' ||
       (PLACING.includes(action) && PLACING.includes(asked.action)));
-  return action === 'mention' || action === asked.action || onlyFills;
+  // Asked how much was eaten, `200g 남았어` says the same another way.
+  const saysRest =
+    name === null && action === 'recount' && asked.action === 'use';
+  return (
+    action === 'mention' || action === asked.action || onlyFills || saysRest
+  );
 }
 
-/** `우유는 냉장고, 만두는 냉동실`: each part names the item it is about. */
+/** `우유는 냉장고, 나머지는 냉동실`: each part names the item it is about. */
 function answerByName(
   question: Question,
   {commands, correcting}: Reading,
 ): Draft | null {
   const {draft, doubt} = question;
-  const answers = draft.commands.map(asked =>
-    commands.find(
-      said => isSameName(said.name, asked.name) && fitsAction(asked, said),
-    ),
+  const rest =
+    commands.length > 1
+      ? commands.find(({name, amount}) => !name && amount?.kind === 'all')
+      : undefined;
+  const answers = draft.commands.map(
+    asked =>
+      commands.find(
+        said => isSameName(said.name, asked.name) && fitsAction(asked, said),
+      ) ?? (asked.place ? undefined : rest),
   );
   const buysMore = ({place, amount}: Command): boolean =>
     doubt === 'place' && !place && amount !== null && !correcting;
@@ -69,7 +79,16 @@ function answerByName(
   }
   const amended = draft.commands.map((asked, index) => {
     const said = answers[index];
-    return said ? {...asked, ...slotPatch(question, asked, said)} : asked;
+    return said
+      ? {
+          ...asked,
+          ...slotPatch(
+            question,
+            asked,
+            said === rest ? {...said, amount: null} : said,
+          ),
+        }
+      : asked;
   });
   return {...draft, commands: amended};
 }
@@ -131,6 +150,41 @@ function draftAfter(
   return patch ? patched(question, patch) : null;
 }
 
+/** `배는 빼줘` or `배는 취소`, of one item among several that are not saved yet. */
+function withoutLine(
+  {draft}: Question,
+  {signal, rejectedName, commands, stockNames}: Reading,
+): Draft | null {
+  const [said, another] = commands;
+  const takesOut =
+    !another &&
+    (said?.action === 'delete' ||
+      (said?.action === 'use' && !said.amount && stockNames.length === 0));
+  const name =
+    signal?.kind === 'undo' ? rejectedName : takesOut ? said.name : null;
+  const kept = draft.commands.filter(
+    it => it.action !== 'add' || !isSameName(it.name, name),
+  );
+  return kept.length > 0 && kept.length < draft.commands.length
+    ? {...draft, commands: kept}
+    : null;
+}
+
+/** Whether the message gives just what was asked for, and so is not about a later card. */
+export function fillsDoubt(
+  {doubt}: Question,
+  {commands: [said], correcting}: Reading,
+): boolean {
+  const slots: Partial<Record<Doubt, unknown>> = {
+    date: said?.date,
+    place: said?.place,
+    whichPlace: said?.place,
+    amount: said?.amount,
+    packSize: said?.amount,
+  };
+  return !correcting && said?.name === null && Boolean(slots[doubt]);
+}
+
 /** The open draft with the message's answer in it, or null if it is no answer. */
 export function answerOf(
   question: Question,
@@ -141,7 +195,8 @@ export function answerOf(
   if (chosen) {
     return patched(question, chosen.patch);
   }
-  const draft = draftAfter(question, message, reading);
+  const draft =
+    withoutLine(question, reading) ?? draftAfter(question, message, reading);
   const isAgreed =
     question.doubt === 'unread' && reading.signal?.kind === 'yes';
   const newlyUnread = reading.commands.length > 0 ? reading.unread : [];

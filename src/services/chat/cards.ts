@@ -81,10 +81,29 @@ function chipsFor(
     return [];
   }
   if (step.command.action === 'add') {
-    return after.date ? [] : dateChips(text, isAlone ? '' : after.name);
+    return after.date
+      ? []
+      : dateChips(text, isAlone && !state.dialogue.question ? '' : after.name);
   }
+  const lotWords = `${placeWord(placeOf(after.placeId, state.places))}에 있는 ${after.name}`;
+  if (
+    step.command.action === 'move' &&
+    after.placeId === 'freezer' &&
+    after.date &&
+    !step.command.date
+  ) {
+    return [
+      {
+        label: text.replies.chips.keepLonger,
+        say: `${lotWords} 날짜 한 달 뒤로 바꿔줘`,
+      },
+    ];
+  }
+  // A chip says 다, which is every lot, so it is not for one that was picked out.
   const hasMore =
     step.tookDefault &&
+    !step.command.date &&
+    !step.command.lotIds &&
     (after.quantity > 0 ||
       state.items.some(
         it =>
@@ -93,7 +112,7 @@ function chipsFor(
           !step.lotIds.includes(it.id),
       ));
   const verb = step.command.action === 'discard' ? '버렸어' : '썼어';
-  const say = `${placeWord(placeOf(after.placeId, state.places))}에 있는 ${after.name} 다 ${verb}`;
+  const say = `${lotWords} 다 ${verb}`;
   return hasMore ? [{label: text.replies.chips.restToo, say}] : [];
 }
 
@@ -124,8 +143,4 @@ export function cardLines(
       chips: chipsFor(turn, after, step, change.items.length === 1),
     };
   });
-}
-
-export function cardItemIds({items}: StockChange): string[] {
-  return items.flatMap(({before, after}) => (after ?? before)?.id ?? []);
 }

@@ -2,10 +2,10 @@ import {MAX_ITEMS_PER_MESSAGE} from '../../constants/limits';
 import type {Draft, LastCard} from '../../types/dialogue';
 import type {StockChange} from '../../types/stock';
 import {Refusal} from '../../utils/refusal';
-import {StockPlan} from '../stock/stockPlan';
+import {itemIdsOf, StockPlan} from '../stock/stockPlan';
 import {runCommands} from './actions';
 import {doubt} from './actions/outcome';
-import {cardItemIds, cardLines, type Step} from './cards';
+import {cardLines, type Step} from './cards';
 import {amendAddEvents, isIntact} from './lastCard';
 import {ask} from './questions';
 import {intentOf} from './records';
@@ -51,10 +51,10 @@ export function carryOut(turn: Turn, draft: Draft): Response {
     throw new Refusal('tooManyItems');
   }
   const plan = new StockPlan(state, now);
+  if (corrects && !isIntact(turn, corrects.card)) {
+    return decline(turn, declined.openToChange);
+  }
   if (corrects?.redo) {
-    if (!isIntact(turn, corrects.card)) {
-      return decline(turn, declined.openToChange);
-    }
     [...corrects.card.changes].reverse().forEach(change => plan.revert(change));
   }
 
@@ -64,11 +64,11 @@ export function carryOut(turn: Turn, draft: Draft): Response {
     return decline(turn, declined.unknown);
   }
   if (run.kind === 'declined') {
-    const name = command.name ?? text.replies.ask.unnamed;
-    const reason =
-      run.reason === 'notInStock'
-        ? declined.notInStock(name)
-        : declined[run.reason];
+    const gone =
+      command.name === null
+        ? text.stock.refusals.itemGone
+        : declined.notInStock(command.name);
+    const reason = run.reason === 'notInStock' ? gone : declined[run.reason];
     return {
       ...decline(turn, reason, run.lots),
       intent: intentOf(command.action),
@@ -99,7 +99,7 @@ export function carryOut(turn: Turn, draft: Draft): Response {
       changeId: change.id,
       lines: cardLines(turn, change, steps),
     },
-    itemIds: cardItemIds(change),
+    itemIds: itemIdsOf(change),
     dialogue: {
       question: state.dialogue.question,
       lastCard: nextCard(turn, draft, steps, change),

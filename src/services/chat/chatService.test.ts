@@ -85,6 +85,23 @@ describe('a card', () => {
     ]);
   });
 
+  it('does not offer the rest of a lot that was picked by its date', async () => {
+    await app.put({name: '우유', date: '2026-03-09'});
+    await app.put({name: '우유', date: '2026-03-25'});
+    expect(
+      (await send('3월 9일까지인 우유 버렸어', 'saved')).reply.lines[0]!.chips,
+    ).toEqual([]);
+  });
+
+  it('offers a later date for what goes into the freezer', async () => {
+    await app.put({name: '삼겹살', date: '2026-03-12'});
+    const {reply} = await send('삼겹살 얼렸어', 'saved');
+    await send(reply.lines[0]!.chips[0]!.say, 'saved');
+    expect(app.store.get().items).toMatchObject([
+      {placeId: 'freezer', date: '2026-04-10'},
+    ]);
+  });
+
   it('offers the rest when no amount was said', async () => {
     await app.put({name: '귤', quantity: 500});
     await app.put({name: '귤', quantity: 100, placeId: 'pantry'});
@@ -147,7 +164,7 @@ describe('a question', () => {
     await app.put({name: '소고기', quantity: 60000, unit: 'g'});
     await send('우유 1병 담아줘', 'ask');
     expect((await send('소고기 먹었어', 'ask')).text).toBe(
-      'I dropped the unsaved 우유. How much 소고기, in g?',
+      'I dropped the unsaved 우유. How much 소고기 did you use?',
     );
   });
 
@@ -199,6 +216,32 @@ describe('a correction', () => {
     expect(stock()).toEqual(['사과 1개 fridge']);
   });
 
+  it('does not bring back an item that was deleted since', async () => {
+    const {id} = await app.put();
+    await app.stock.undo(
+      (await send('사과 2개 먹었어', 'saved')).reply.changeId,
+    );
+    await app.stock.delete(id);
+    await send('아니 1개', 'declined');
+    expect(stock()).toEqual([]);
+  });
+
+  it('does not undo a use made on a screen since the add', async () => {
+    const {itemIds} = await send('사과 5개 냉장고', 'saved');
+    await app.stock.take(itemIds[0]!, 'use', 200);
+    await send('아니 6개', 'declined');
+    expect(stock()).toEqual(['사과 3개 fridge']);
+  });
+
+  it('can still be made when it is too late to undo', async () => {
+    await app.put({quantity: 500});
+    await send('사과 5개 먹었어', 'saved');
+    app.passTime(60_000);
+    await send('취소', 'declined');
+    await send('아니 1개', 'saved');
+    expect(stock()).toEqual(['사과 4개 fridge']);
+  });
+
   it('is not taken on the next day', async () => {
     await send('사과 2개 냉장고', 'saved');
     app.passTime(DAY);
@@ -215,6 +258,14 @@ describe('undo', () => {
     expect(stock()).toEqual([]);
     expect(app.store.get().places).toHaveLength(4);
     await expectRefusal(app.chat.undo(reply.changeId), 'undoExpired');
+  });
+
+  it('counts the ten seconds to the tap, not to its turn in the queue', async () => {
+    const {reply} = await send('사과 2개 냉장고', 'saved');
+    const undone = app.chat.undo(reply.changeId);
+    app.passTime(11_000);
+    await undone;
+    expect(stock()).toEqual([]);
   });
 
   it('links to the item once it is too late', async () => {
@@ -264,7 +315,7 @@ describe('sending', () => {
     expect(stock()).toHaveLength(MAX_ITEMS_PER_MESSAGE);
   });
 
-  it("keeps the spec's record for a report", async () => {
+  it('keeps the parse record for a report', async () => {
     const {parsedJson} = await send(
       '사과 2개를 냉장고에 내일까지 담아줘',
       'saved',

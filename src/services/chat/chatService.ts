@@ -129,9 +129,12 @@ export function createChatService({
           respond(turn, message, reading),
         );
       }),
-    undo: changeId =>
-      queue.runExclusive(() =>
-        commit(null, turn => undoChange(turn, changeId)),
-      ),
+    undo(changeId) {
+      // A message ahead in the queue may be waiting on the model.
+      const tappedAt = clock();
+      return queue.runExclusive(() =>
+        commit(null, turn => undoChange(turn, changeId, tappedAt)),
+      );
+    },
   };
 }

@@ -20,15 +20,20 @@ const isTake = (action: Action): boolean =>
 const isNeutral = (action: Action): boolean =>
   action === 'mention' || action === 'edit';
 
-/** A bare place word or number is no correction: it needs 아니, 이야, 바꿔 or a date. */
+/** A bare place word or number is no correction: it needs 아니, 이야, 는, 바꿔 or a date. */
 function soundsLikeCorrection(
   {correcting, stating, rejectedName}: Reading,
   said: Command,
 ): boolean {
   const {action, name, amount, place, from, date} = said;
   if (action !== 'mention') {
+    // `배는 냉동실에 넣었어`, of a 배 on the card.
+    const restatesPlace =
+      action === 'add' && stating && name !== null && place !== null && !amount;
     return (
-      correcting || (name === null && (action === 'edit' || action === 'move'))
+      correcting ||
+      restatesPlace ||
+      (name === null && (action === 'edit' || action === 'move'))
     );
   }
   const bringsSomething = Boolean(

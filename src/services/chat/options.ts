@@ -54,6 +54,12 @@ function nameOptions(names: string[]): Option[] {
     .map(name => ({label: name, say: name, name, patch: {name}}));
 }
 
+/** `하나 마셨어` is most likely about the reply just above. */
+function justMentioned({state: {items, messages}}: Turn): string[] {
+  const ids = messages[0]?.itemIds.slice(0, MOST_CANDIDATES) ?? [];
+  return items.filter(({id}) => ids.includes(id)).map(({name}) => name);
+}
+
 function amountOptions(
   values: number[],
   unit: string,
@@ -126,11 +132,18 @@ export function optionsFor(
       );
     case 'nearName':
       return nameOptions(lots.map(({name}) => name));
-    case 'name': {
-      // `하나 마셨어` is most likely about the card just above.
-      const carded =
-        command.action === 'add' ? [] : turn.state.dialogue.lastCard?.commands;
-      return nameOptions((carded ?? []).flatMap(({name}) => name ?? []));
+    case 'name':
+      return command.action === 'add' ? [] : nameOptions(justMentioned(turn));
+    case 'newOrMoved': {
+      const {moved, bought} = turn.text.replies.chips;
+      return [
+        {
+          label: moved,
+          say: '옮겼어',
+          patch: {action: 'move', mayBeMove: false},
+        },
+        {label: bought, say: '새로 샀어', patch: {mayBeMove: false}},
+      ];
     }
     case 'whichLot':
       return lotOptions(turn, lots);

@@ -1,3 +1,4 @@
+import {MEASURES} from '../../constants/units';
 import type {Command} from '../../types/command';
 import type {Doubt, DraftCommand, Option, Question} from '../../types/dialogue';
 import {isSameName, normalizeName} from '../../utils/names';
@@ -6,6 +7,8 @@ import {unitOf} from './actions/slots';
 
 /** What an answer settles about a command of the draft. */
 export type Patch = Partial<DraftCommand>;
+
+const SMALLEST_GRAMS = 5000;
 
 const SIGNAL_PATCHES: Partial<
   Record<Doubt, Partial<Record<Signal['kind'], Patch>>>
@@ -41,9 +44,14 @@ function amountPatch(
   if (amount?.kind !== 'exact') {
     return amount ? {amount} : {};
   }
+  // Nobody means 300 kilos.
+  const small =
+    amount.quantity >= SMALLEST_GRAMS
+      ? MEASURES.get(unit ?? '')?.base
+      : undefined;
   const withUnit = {
     ...amount,
-    unit: amount.unit ?? unit ?? unitOf(asked.amount),
+    unit: amount.unit ?? small ?? unit ?? unitOf(asked.amount),
   };
   // Saying the whole command again is not saying what a pack holds.
   const isRepeat = name !== null && action !== 'mention';
@@ -69,6 +77,14 @@ function placePatch(
     : {from: said};
 }
 
+/** `200g 남았어` to "how much did you eat", or `옮긴 거야` to "new or moved". */
+function actionPatch({doubt}: Question, {action}: Command): Patch {
+  if (doubt === 'newOrMoved' && (action === 'add' || action === 'move')) {
+    return {action, mayBeMove: false};
+  }
+  return action === 'recount' ? {action} : {};
+}
+
 /** The amount, place and date that an answer brings, whether or not they were asked for. */
 export function slotPatch(
   question: Question,
@@ -79,6 +95,7 @@ export function slotPatch(
   return {
     ...amountPatch(question, asked, said),
     ...placePatch(question, asked, said),
+    ...actionPatch(question, said),
     ...(size ? {size} : {}),
     ...(date
       ? {date: {...date, kind: date.kind ?? asked.date?.kind ?? null}}
@@ -135,8 +152,6 @@ export function namePatch(
       if (isSameName(rejectedName, asked.name)) {
         return {name};
       }
-      return isBare && doubt === 'place'
-        ? {place: {id: null, name}}
-        : undefined;
+      return undefined;
   }
 }

@@ -1,7 +1,7 @@
 import {URGENT_DAYS} from '../../constants/limits';
 import type {AnswerLink} from '../../types/chat';
 import type {Item} from '../../types/stock';
-import {placeLabel} from '../../utils/labels';
+import {dayLabel, placeLabel} from '../../utils/labels';
 import {normalizeName} from '../../utils/names';
 import {quantityLabel} from '../../utils/quantity';
 import type {Query} from '../parser/reading';
@@ -24,7 +24,7 @@ function lotsNamed(names: string[], items: readonly Item[]): Item[] {
 }
 
 function namedText(
-  {state, text}: Turn,
+  {state, today, text}: Turn,
   names: string[],
   where: string | null,
   lots: Item[],
@@ -35,7 +35,8 @@ function namedText(
     const place = placeLabel(placeOf(lot.placeId, state.places), text);
     return other
       ? answer.several(lots.length)
-      : answer.one(lot.name, place, quantityLabel(lot.quantity, lot.unit));
+      : answer.one(lot.name, place, quantityLabel(lot.quantity, lot.unit)) +
+          (lot.date ? ` ${answer.until(dayLabel(lot.date, today, text))}` : '');
   }
   const asked = names.join(', ');
   if (where) {

@@ -1,4 +1,3 @@
-import {MEASURES} from '../../constants/units';
 import type {InterfaceText} from '../../constants/text';
 import type {Chip, DraftLine, QuestionTopic} from '../../types/chat';
 import type {Doubt, Draft, DraftCommand} from '../../types/dialogue';
@@ -20,6 +19,7 @@ export const TOPICS: Record<Doubt, QuestionTopic> = {
   nearName: 'which',
   whichPlace: 'which',
   whichLot: 'which',
+  newOrMoved: 'which',
   newPlace: 'confirm',
   unread: 'confirm',
 };
@@ -34,9 +34,13 @@ function wording(
   const name = command.name ?? lots[0]?.name ?? words.unnamed;
   switch (doubt) {
     case 'amount': {
+      const {action} = command;
       const question =
-        unit && MEASURES.has(unit)
-          ? words.amountIn(name, unit)
+        action === 'use' ||
+        action === 'discard' ||
+        action === 'move' ||
+        action === 'recount'
+          ? words.amountOf[action](name)
           : words.amount(name);
       return command.amount?.kind === 'exact' && lots.length === 0
         ? `${question} ${words.amountRange}`
@@ -53,7 +57,8 @@ function wording(
         new Set(lots.map(it => it.normalizedName)).size,
       );
     case 'whichPlace':
-      return words.whichPlace(name);
+    case 'newOrMoved':
+      return words[doubt](name);
     case 'newPlace':
       return words.newPlace(command.place?.name ?? '');
     case 'unread':

@@ -2,7 +2,7 @@ import type {Command} from '../../types/command';
 import type {Draft, Question} from '../../types/dialogue';
 import {normalizeName} from '../../utils/names';
 import type {Reading} from '../parser/reading';
-import {answerOf} from './answers';
+import {answerOf, fillsDoubt} from './answers';
 import {carryOut} from './carryOut';
 import {correctionOf} from './corrections';
 import {answerQuery} from './queries';
@@ -82,7 +82,10 @@ function dropsDraft({doubt}: Question, {signal, commands}: Reading): boolean {
   );
 }
 
-function smallTalk(turn: Turn, {signal, unreal}: Reading): Response {
+function smallTalk(
+  turn: Turn,
+  {signal, unreal, stockNames}: Reading,
+): Response {
   const {declined} = turn.text.replies;
   const question = turn.state.dialogue.question;
   if (signal?.kind === 'greeting' || signal?.kind === 'thanks') {
@@ -95,12 +98,21 @@ function smallTalk(turn: Turn, {signal, unreal}: Reading): Response {
       return again;
     }
   }
-  return decline(turn, unreal ? declined.unreal : declined.unknown);
+  // `우유 상했어` changes nothing, but its item is a tap away.
+  const mentioned = turn.state.items.filter(it =>
+    stockNames.includes(it.normalizedName),
+  );
+  return unreal
+    ? decline(turn, declined.unreal)
+    : decline(turn, declined.unknown, mentioned);
 }
 
 function decide(turn: Turn, message: string, reading: Reading): Response {
   const {question} = turn.state.dialogue;
-  const correction = correctionOf(turn, reading);
+  const correction =
+    question && fillsDoubt(question, reading)
+      ? null
+      : correctionOf(turn, reading);
   const answered =
     question && !correction && answerOf(question, message, reading);
   if (answered) {

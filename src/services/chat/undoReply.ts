@@ -1,11 +1,17 @@
+import type {Instant} from '../../types/time';
 import {isSameName} from '../../utils/names';
+import {itemIdsOf} from '../stock/stockPlan';
 import {isUndoOpen, planUndo} from '../stock/undo';
-import {cardItemIds, cardLines} from './cards';
+import {cardLines} from './cards';
 import {decline, pastTheCard, type Response, type Turn} from './turn';
 
 /** Throws a `Refusal` when the change is no longer on offer. */
-export function undoChange(turn: Turn, changeId: string): Response {
-  const change = planUndo(turn.state, changeId, turn.now);
+export function undoChange(
+  turn: Turn,
+  changeId: string,
+  askedAt: Instant = turn.now,
+): Response {
+  const change = planUndo(turn.state, changeId, askedAt);
   return {
     intent: 'undo',
     text: turn.text.replies.saved.undo,
@@ -14,7 +20,7 @@ export function undoChange(turn: Turn, changeId: string): Response {
       changeId: change.id,
       lines: cardLines(turn, change, []),
     },
-    itemIds: cardItemIds(change),
+    itemIds: itemIdsOf(change),
     dialogue: pastTheCard(turn),
     change,
   };
@@ -23,7 +29,7 @@ export function undoChange(turn: Turn, changeId: string): Response {
 /** `취소`, or `우유 취소` when the latest change was about 우유. */
 export function undoLatest(turn: Turn, name: string | null): Response {
   const {state, now, text} = turn;
-  const {tooLateToUndo, nothingToUndo} = text.replies.declined;
+  const {tooLateToUndo, nothingToUndo, openToChange} = text.replies.declined;
   if (isUndoOpen(state.undo, now)) {
     const {id, items} = state.undo.change;
     const isMeant =
@@ -31,7 +37,10 @@ export function undoLatest(turn: Turn, name: string | null): Response {
       items.every(({before, after}) =>
         isSameName((after ?? before)?.name, name),
       );
-    return isMeant ? undoChange(turn, id) : decline(turn, nothingToUndo);
+    const named = state.items.filter(it => isSameName(it.name, name));
+    return isMeant
+      ? undoChange(turn, id)
+      : decline(turn, named.length > 0 ? openToChange : nothingToUndo, named);
   }
   const card = state.messages.find(({reply}) => reply?.kind === 'saved');
   if (!card || card.intent === 'undo') {
@@ -45,5 +54,7 @@ export function undoLatest(turn: Turn, name: string | null): Response {
     ...decline(turn, tooLateToUndo),
     reply: {kind: 'declined', lots},
     itemIds: card.itemIds,
+    // The card can still be corrected.
+    dialogue: state.dialogue,
   };
 }

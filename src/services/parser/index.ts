@@ -16,7 +16,7 @@ import type {ParseContext, Reading} from './reading';
 import {scan} from './scan';
 import {sourceOf} from './source';
 import type {Source, Span, Token} from './tokens';
-import {isWord, particleOf} from './tokenTests';
+import {hasParticle, isWord, stemOf} from './tokenTests';
 
 const isVerbless = (statements: Statement[]): boolean =>
   statements.every(({deed}) => deed === 'mention');
@@ -56,7 +56,7 @@ function readDeeds(
   opening: Opening,
 ): Partial<Reading> {
   const read = statements.map(statement => readCommands(source, statement));
-  const all = carryNames(read.flatMap(it => it.commands));
+  const all = carryNames(read);
   // Beside other talk, words with no verb count only as a whole add.
   const isMereTalk =
     isVerbless(statements) &&
@@ -110,12 +110,17 @@ export function parseMessage(message: string, context: ParseContext): Reading {
     query: null,
     signal,
     correcting,
-    stating: tokens
-      .map(particleOf)
-      .some(particle => particle === 'copula' || particle === 'to'),
+    stating: tokens.some(
+      it =>
+        hasParticle(it, 'copula', 'to') ||
+        (isWord(it) && hasParticle(it, 'topic')),
+    ),
     rejectedName,
     unreal: denies || has('unreal') || has('query'),
     unread: [],
+    stockNames: scanned.flatMap(it =>
+      it.kind === 'word' && it.inStock ? stemOf(source, it) : [],
+    ),
   };
   const asks = has('query') && isVerbless(statements);
   return Object.assign(

@@ -30,7 +30,7 @@ export interface Reading {
   signal: Signal | null;
   /** The message takes something back: 아니…, …말고. */
   correcting: boolean;
-  /** It says what something is or should be: 3개야, 냉동실로. */
+  /** It says what something is or should be: 3개야, 냉동실로, 배는. */
   stating: boolean;
   /** The 사과 of `사과 말고 배`, or of `사과 취소`. */
   rejectedName: string | null;
@@ -38,4 +38,6 @@ export interface Reading {
   unreal: boolean;
   /** The stretches of the message that no rule accounts for. */
   unread: string[];
+  /** The names in stock that it mentions, normalized. */
+  stockNames: string[];
 }

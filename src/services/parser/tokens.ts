@@ -91,10 +91,13 @@ export interface PickToken extends Phrase {
   index: number;
 }
 
-/** Says only when, who, where from, how or why. */
+/**
+ * Says only when, who, where from, how or why. `handling` is what was done to
+ * the thing (썰어서, 남은), and `dish` what it went into (찌개에).
+ */
 export interface AsideToken extends Span {
   kind: 'aside';
-  about: 'when' | 'who' | 'origin' | 'manner' | 'reason';
+  about: 'when' | 'who' | 'origin' | 'manner' | 'reason' | 'handling' | 'dish';
 }
 
 export interface MarkToken extends Span {

@@ -226,3 +226,7 @@ export class StockPlan {
     return place;
   }
 }
+
+export function itemIdsOf({items}: StockChange): string[] {
+  return items.flatMap(({before, after}) => (after ?? before)?.id ?? []);
+}

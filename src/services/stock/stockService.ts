@@ -9,9 +9,10 @@ import type {
   TakeKind,
   UsageEvent,
 } from '../../types/stock';
+import type {Dialogue, LastCard} from '../../types/dialogue';
 import type {Clock, Instant} from '../../types/time';
 import type {Store} from '../storage/store';
-import {StockPlan} from './stockPlan';
+import {itemIdsOf, StockPlan} from './stockPlan';
 import {planUndo} from './undo';
 
 /** Each write rejects with a `Refusal` when a rule forbids it. */
@@ -35,6 +36,23 @@ export interface StockService {
   purgeHistory(): Promise<void>;
 }
 
+/** Chat can no longer correct a card whose lots a screen has changed. */
+function dialogueAfter(
+  {question, lastCard}: Dialogue,
+  change: StockChange,
+): Dialogue | undefined {
+  const ids = itemIdsOf(change);
+  const touches = (card: LastCard | null | undefined): boolean =>
+    (card?.changes ?? []).flatMap(itemIdsOf).some(id => ids.includes(id));
+  const losesQuestion = touches(question?.draft.corrects?.card);
+  return losesQuestion || touches(lastCard)
+    ? {
+        question: losesQuestion ? null : question,
+        lastCard: touches(lastCard) ? null : lastCard,
+      }
+    : undefined;
+}
+
 export function createStockService(store: Store, clock: Clock): StockService {
   const apply = <T>(
     steps: (plan: StockPlan) => T,
@@ -42,7 +60,14 @@ export function createStockService(store: Store, clock: Clock): StockService {
   ): Promise<{result: T; change: StockChange}> =>
     store.commit(state => {
       const plan = new StockPlan(state, clock());
-      return {result: steps(plan), change: plan.change(), undoable};
+      const result = steps(plan);
+      const change = plan.change();
+      return {
+        result,
+        change,
+        undoable,
+        dialogue: dialogueAfter(state.dialogue, change),
+      };
     });
   const changeItems = async (
     steps: (plan: StockPlan) => unknown,
@@ -59,9 +84,11 @@ export function createStockService(store: Store, clock: Clock): StockService {
       changeItems(plan => plan.take(itemId, kind, amount)),
     delete: itemId => changeItems(plan => plan.delete(itemId)),
     async undo(changeId) {
-      await store.commit(state => ({
-        change: planUndo(state, changeId, clock()),
-      }));
+      const tappedAt = clock();
+      await store.commit(state => {
+        const change = planUndo(state, changeId, tappedAt);
+        return {change, dialogue: dialogueAfter(state.dialogue, change)};
+      });
     },
     addPlace: name => changePlaces(plan => plan.addPlace(name)),
     renamePlace: (placeId, name) =>

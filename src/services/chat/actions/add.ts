@@ -7,6 +7,9 @@ import {dateFields, destinationOf, newQuantity, unitOf} from './slots';
 
 export function add(plan: StockPlan, command: DraftCommand): Outcome {
   const {name, amount, date, size} = command;
+  if (command.mayBeMove) {
+    return doubt('newOrMoved');
+  }
   const quantity = newQuantity(amount);
   if (quantity === null) {
     return doubt('amount', [], unitOf(amount));

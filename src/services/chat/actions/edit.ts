@@ -40,7 +40,13 @@ export function edit(
   const edited = lots.flatMap(lot => {
     const patch: Partial<ItemFields> = {
       ...(newName ? {name: newName} : {}),
-      ...(setsAmount ? {quantity, unit: unitOf(amount) ?? lot.unit} : {}),
+      ...(setsAmount
+        ? {
+            quantity:
+              amount.kind === 'half' ? Math.ceil(lot.quantity / 2) : quantity,
+            unit: unitOf(amount) ?? lot.unit,
+          }
+        : {}),
       ...(size && !lot.memo ? {memo: size} : {}),
       ...(date ? dateFields(date, lot.dateKind) : {}),
       ...(placeId ? {placeId} : {}),

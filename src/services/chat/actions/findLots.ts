@@ -18,7 +18,7 @@ function nonEmpty(lots: Item[]): Lots | null {
  * Only an exact name finds them; a near one leads to a question.
  */
 export function findLots(plan: StockPlan, command: DraftCommand): Lots | Stop {
-  const {name, from, place, lotIds, action} = command;
+  const {name, from, place, date, lotIds, action} = command;
   if (lotIds) {
     return (
       nonEmpty(plan.activeItems(({id}) => lotIds.includes(id))) ??
@@ -32,7 +32,12 @@ export function findLots(plan: StockPlan, command: DraftCommand): Lots | Stop {
     const near = itemsNear(wanted, plan.activeItems(isThere));
     return near.length > 0 ? doubt('nearName', near) : declined('notInStock');
   }
-  const movable = named.filter(
+  // `3월 20일까지인 우유` picks a lot by its date.
+  const dated =
+    action === 'edit'
+      ? []
+      : named.filter(item => date && item.date === date.day);
+  const movable = (dated.length > 0 ? dated : named).filter(
     item => action !== 'move' || item.placeId !== place?.id,
   );
   if (movable.length === 0) {

@@ -4,7 +4,7 @@ import {add} from './add';
 import {edit} from './edit';
 import {findLots, type Lots} from './findLots';
 import {move} from './move';
-import {declined, type Done, type Outcome, type Stop} from './outcome';
+import {declined, type Done, done, type Outcome, type Stop} from './outcome';
 import {recount} from './recount';
 import {isSameCounter} from './portions';
 import {nameDoubt, unitOf} from './slots';
@@ -72,6 +72,13 @@ export function runCommands(
     const outcome = runCommand(plan, command);
     if (outcome.kind === 'done') {
       outcomes.push(outcome);
+    } else if (
+      outcome.kind === 'declined' &&
+      outcome.reason === 'noChange' &&
+      outcomes.length > 0
+    ) {
+      // The 3개 남았어 of `2개 먹고 3개 남았어` is already so.
+      outcomes.push(done([]));
     } else if (outcome.kind === 'doubt' && LAST_ASKED.includes(outcome.doubt)) {
       deferred ??= {...outcome, index};
     } else {

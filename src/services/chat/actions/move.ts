@@ -2,7 +2,7 @@ import type {DraftCommand} from '../../../types/dialogue';
 import type {StockPlan} from '../../stock/stockPlan';
 import type {Lots} from './findLots';
 import {declined, done, doubt, type Outcome} from './outcome';
-import {portionsFor} from './portions';
+import {countedAlike, portionsFor} from './portions';
 import {dateFields, destinationOf} from './slots';
 
 export function move(
@@ -10,11 +10,16 @@ export function move(
   command: DraftCommand,
   lots: Lots,
 ): Outcome {
-  const {amount, date, everyLot} = command;
+  const {amount, everyLot} = command;
+  // A date that the lot already has only said which one.
+  const date =
+    command.date?.day === lots[0].date && lots[0].date !== null
+      ? null
+      : command.date;
   if (!amount && lots.length > 1 && !everyLot) {
     return doubt('whichLot', lots);
   }
-  const shares = portionsFor(plan, lots, {
+  const shares = portionsFor(plan, countedAlike(lots, amount), {
     ...command,
     amount: amount ?? {kind: 'all'},
   });

@@ -5,13 +5,13 @@ import {
   MEASURES,
   PIECE_UNITS,
 } from '../../../constants/units';
-import type {ExactAmount} from '../../../types/command';
+import type {Amount, ExactAmount} from '../../../types/command';
 import type {DraftCommand} from '../../../types/dialogue';
 import type {Hundredths, Item} from '../../../types/stock';
 import type {StockPlan} from '../../stock/stockPlan';
 import type {Lots} from './findLots';
 import {doubt, type Doubtful} from './outcome';
-import {isSayable, ONE} from './slots';
+import {isSayable, ONE, unitOf} from './slots';
 
 /** A part of one lot, which may be counted in a smaller unit than it is stored in. */
 export interface Portion {
@@ -59,6 +59,18 @@ export function isSameCounter(a: string, b: string | null): boolean {
   return b !== null && (a === b || `${a}지` === b || a === `${b}지`);
 }
 
+/** Of 2병 and 6캔, `1캔` means the cans. 개 stands for any. */
+export function countedAlike(lots: Lots, amount: Amount | null): Lots {
+  const unit = unitOf(amount);
+  const [first, ...rest] = lots.filter(lot => isSameCounter(lot.unit, unit));
+  return first &&
+    unit !== DEFAULT_UNIT &&
+    !MEASURES.has(first.unit) &&
+    lots.every(lot => lot.unit !== DEFAULT_UNIT)
+    ? [first, ...rest]
+    : lots;
+}
+
 /** The lot that stops `wanted` of `unit` from being taken, if any. */
 export function blockingLot(
   lots: Lots,
@@ -76,25 +88,40 @@ export function blockingLot(
   );
 }
 
-/** Counts the lot in a smaller unit, or asks what it takes to. */
+/** How many of `unit` one pack holds; NaN when that is not known. */
+function packContents(packSize: ExactAmount | undefined, unit: string): number {
+  const said = packSize?.unit ?? unit;
+  const areCounts = !MEASURES.has(unit) && !MEASURES.has(said);
+  const contents =
+    (packSize?.quantity ?? NaN) * (ratio(said, unit) ?? (areCounts ? 1 : NaN));
+  // A bottle of "1" is a litre, not a millilitre.
+  return MEASURES.get(unit)?.size === 1 && contents < SMALLEST_BARE_MEASURE
+    ? NaN
+    : contents;
+}
+
+/** The lots with one of them counted in a smaller unit, or the question that takes. */
 export function openPack(
   plan: StockPlan,
-  lot: Item,
+  lots: Lots,
+  pack: Item,
   unit: string,
   packSize: ExactAmount | undefined,
-): Item | Doubtful {
-  if (MEASURES.has(lot.unit) || BULK_UNITS.includes(unit)) {
-    return doubt('amount', [lot], lot.unit);
+): Lots | Doubtful {
+  if (MEASURES.has(pack.unit) || BULK_UNITS.includes(unit)) {
+    return doubt('amount', [pack], pack.unit);
   }
-  const perPack =
-    packSize &&
-    packSize.quantity *
-      (ratio(packSize.unit ?? unit, unit) ??
-        (MEASURES.has(unit) || MEASURES.has(packSize.unit ?? '') ? NaN : 1));
-  const quantity = Math.round(((perPack ?? NaN) * lot.quantity) / ONE);
-  return isSayable(quantity)
-    ? plan.edit(lot.id, {quantity, unit})
-    : doubt('packSize', [lot], unit);
+  const quantity = Math.round(
+    (packContents(packSize, unit) * pack.quantity) / ONE,
+  );
+  if (!isSayable(quantity)) {
+    return doubt('packSize', [pack], unit);
+  }
+  const opened = plan.edit(pack.id, {quantity, unit});
+  const [first = opened, ...rest] = lots.map(lot =>
+    lot === pack ? opened : lot,
+  );
+  return [first, ...rest];
 }
 
 /** The portion in the lot's unit, or in g or ml when two decimals cannot hold it. */
@@ -149,17 +176,13 @@ function exactPortions(
 ): Portions | Doubtful {
   const unit = unitMeant(amount, lots[0]);
   const blocking = blockingLot(lots, amount.quantity, unit);
-  const opened = blocking && openPack(plan, blocking, unit, packSize);
-  if (!opened) {
+  if (!blocking) {
     return spread(lots, amount.quantity, unit);
   }
-  if ('kind' in opened) {
-    return opened;
-  }
-  const [first = opened, ...rest] = lots.map(lot =>
-    lot.id === opened.id ? opened : lot,
-  );
-  return exactPortions(plan, [first, ...rest], amount, packSize);
+  const opened = openPack(plan, lots, blocking, unit, packSize);
+  return Array.isArray(opened)
+    ? exactPortions(plan, opened, amount, packSize)
+    : opened;
 }
 
 /** Which parts of the lots a command's amount means. */

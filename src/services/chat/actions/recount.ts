@@ -4,6 +4,7 @@ import type {Lots} from './findLots';
 import {declined, done, doubt, type Outcome} from './outcome';
 import {
   blockingLot,
+  countedAlike,
   openPack,
   ratio,
   spread,
@@ -17,9 +18,10 @@ import {take, takePortions} from './take';
 export function recount(
   plan: StockPlan,
   command: DraftCommand,
-  lots: Lots,
+  found: Lots,
 ): Outcome {
   const {amount, packSize} = command;
+  const lots = countedAlike(found, amount);
   if (amount?.kind === 'half') {
     return take(plan, {...command, date: null}, lots, 'use');
   }
@@ -34,15 +36,11 @@ export function recount(
     lots.find(lot => ratio(lot.unit, unit) === null) ??
     blockingLot(lots, amount.quantity, unit);
   if (blocking) {
-    const opened = openPack(plan, blocking, unit, packSize);
-    if ('kind' in opened) {
-      return opened;
-    }
-    const [first = opened, ...rest] = lots.map(lot =>
-      lot.id === opened.id ? opened : lot,
-    );
-    const outcome = recount(plan, command, [first, ...rest]);
-    return outcome.kind === 'declined' ? done([opened]) : outcome;
+    const opened = openPack(plan, lots, blocking, unit, packSize);
+    const outcome = Array.isArray(opened)
+      ? recount(plan, command, opened)
+      : opened;
+    return outcome.kind === 'declined' ? done([blocking]) : outcome;
   }
   const drop = totalIn(unit, lots) - amount.quantity;
   if (drop > 0) {

@@ -3,7 +3,7 @@ import type {TakeKind} from '../../../types/stock';
 import type {StockPlan} from '../../stock/stockPlan';
 import type {Lots} from './findLots';
 import {type Done, done, doubt, type Outcome} from './outcome';
-import {type Portions, portionsFor, totalIn} from './portions';
+import {countedAlike, type Portions, portionsFor, totalIn} from './portions';
 
 export function takePortions(
   plan: StockPlan,
@@ -20,20 +20,18 @@ export function take(
   found: Lots,
   kind: TakeKind,
 ): Outcome {
-  const {date, amount, lotIds} = command;
-  // `오늘까지인 우유` picks a lot by its date.
-  const [first, ...rest] =
-    date && !lotIds ? found.filter(lot => lot.date === date.day) : found;
-  if (!first) {
+  const {date, amount, lotIds, someLots} = command;
+  const isOtherDate = date !== null && found[0].date !== date.day;
+  if (!lotIds && (isOtherDate || (someLots && found.length > 1))) {
     return doubt('whichLot', found);
   }
-  const lots: Lots = [first, ...rest];
+  const lots = countedAlike(found, amount);
   const shares = portionsFor(plan, lots, command);
   if (shares.kind === 'doubt') {
     return shares;
   }
   const taken = shares.portions.map(({lot}) => lot);
-  const unit = taken[0]?.unit ?? first.unit;
+  const unit = taken[0]?.unit ?? lots[0].unit;
   return {
     ...takePortions(plan, shares, kind),
     tookDefault: amount === null,

@@ -4,6 +4,7 @@ import {
   hasParticle,
   isCue,
   isExact,
+  isKnownThing,
   isPlace,
   isVerb,
   isWord,
@@ -17,7 +18,7 @@ export interface Piece extends Omit<Clause, 'stance'> {
   asked: boolean;
 }
 
-const GAVE = /[줬줌]|보냈/;
+const GAVE = /[줬줌]|주셨|보냈/;
 const WILLING = /[게께]요?$/;
 
 function asksAboutStock({tokens, verb}: Piece): boolean {
@@ -82,12 +83,17 @@ function announcesStock({tokens, asked}: Piece, verb: VerbToken): boolean {
   );
 }
 
-/** `엄마가 줬어` brings a thing in, and `친구 줬어` does not. */
-function givesAway(source: Source, tokens: Token[], verb: VerbToken): boolean {
-  return (
-    GAVE.test(lettersOf(source, verb)) &&
-    !tokens.some(it => it.kind === 'aside' && it.about === 'who')
-  );
+/** `엄마가 김치 줬어` and `귤 1박스 왔어` bring a thing in, and `친구 줬어` does not. */
+function bringsGoods(
+  source: Source,
+  tokens: Token[],
+  verb: VerbToken,
+): boolean {
+  if (!GAVE.test(lettersOf(source, verb))) {
+    return tokens.some(isExact);
+  }
+  const hasGiver = tokens.some(it => it.kind === 'aside' && it.about === 'who');
+  return hasGiver && tokens.some(it => isExact(it) || isKnownThing(source, it));
 }
 
 /** The verb's own meaning, where the words before it allow that meaning. */
@@ -100,9 +106,7 @@ function senseStance(source: Source, piece: Piece, verb: VerbToken): Stance {
         ? 'add'
         : 'unknown';
     case 'arrive':
-      return tokens.some(isExact) && !givesAway(source, tokens, verb)
-        ? 'add'
-        : 'remark';
+      return bringsGoods(source, tokens, verb) ? 'add' : 'remark';
     case 'snack':
       return tokens.some(isExact) ? 'use' : 'unknown';
     case 'do':

@@ -6,8 +6,9 @@ import type {
 } from '../../../types/command';
 import {type Deed, tokensOf} from '../clauses/clause';
 import type {Statement} from '../clauses/statements';
-import type {Source, Token} from '../tokens';
-import {isVerb} from '../tokenTests';
+import type {AsideToken, Source, Token} from '../tokens';
+import {isVerb, lastOf} from '../tokenTests';
+import {SPOILT} from '../words/cues';
 import {dropBackground} from './background';
 import {type Entry, Listing} from './entries';
 import {assignPlaces} from './placeScope';
@@ -20,6 +21,8 @@ import {doubtsAbout, dropStrays} from './strays';
 export interface Commands {
   commands: Command[];
   unread: Token[];
+  /** Its things are new to the house. */
+  buys: boolean;
 }
 
 /** What the statement's verbs say of all its items. */
@@ -29,15 +32,32 @@ interface Manner {
   isRequest: boolean;
   /** 다먹었어, 떨어졌어. */
   wholly: boolean;
+  /** 꺼내서, 소분해서, 남은: the thing may have been in the house already. */
+  handles: boolean;
+  /** 찌개에 넣었어. */
+  cooks: boolean;
+  /** 상한, 유통기한 지난: it is said of some lots only. */
+  picksOut: boolean;
   /** Where 얼렸어 puts things. */
   impliedPlace: SaidPlace | null;
 }
 
-function mannerOf({places}: Source, {deed, clauses}: Statement): Manner {
+function mannerOf(
+  {places, text}: Source,
+  {deed, clauses}: Statement,
+  said: Token[],
+): Manner {
   const verbs = clauses.flatMap(({verb}) => verb ?? []);
   const freezes = deed === 'freeze' && places.some(({id}) => id === 'freezer');
+  const hasAside = (about: AsideToken['about']): boolean =>
+    said.some(it => it.kind === 'aside' && it.about === about);
   return {
     deed,
+    handles: hasAside('handling') && !hasAside('origin') && !hasAside('who'),
+    cooks: hasAside('dish'),
+    picksOut: SPOILT.test(
+      text.slice(clauses[0]?.tokens[0]?.start, lastOf(said)?.end),
+    ),
     buys: verbs.some(verb => isVerb(verb, 'buy', 'arrive')),
     isRequest: verbs.length === 0 || verbs.some(({past}) => !past),
     wholly: verbs.some(({wholly, sense}) => wholly || sense === 'runOut'),
@@ -70,7 +90,7 @@ function dateOf({dates}: Entry): SaidDate | null {
 
 /** Said of something already in stock, an add or a bare phrase may be a move or an edit. */
 function actionOf(
-  {deed, buys}: Manner,
+  {deed, buys, cooks}: Manner,
   {name, from, place, amounts}: Entry,
 ): Action {
   const isOld = name?.inStock === true && !buys;
@@ -79,6 +99,9 @@ function actionOf(
     case 'freeze':
       return isOld && place?.place.id !== 'fridge' ? 'move' : 'add';
     case 'add':
+      if (isOld && cooks && !place) {
+        return 'use';
+      }
       return isOld && relocates ? 'move' : deed;
     case 'mention':
       if (isOld && !place && amounts.some(({particle}) => particle === 'to')) {
@@ -120,18 +143,7 @@ function commandOf(source: Source, manner: Manner, entry: Entry): Command {
   const cut =
     name && !amount && !entry.name?.inStock ? unreadCountAt(name) : -1;
   const date = dateOf(entry);
-  if (name && cut > 0) {
-    return {
-      action,
-      name: name.slice(0, cut),
-      amount: VAGUE,
-      size,
-      place,
-      from,
-      date,
-    };
-  }
-  return {
+  const command: Command = {
     action,
     name,
     amount: amount ?? (manner.wholly ? {kind: 'all'} : null),
@@ -140,6 +152,22 @@ function commandOf(source: Source, manner: Manner, entry: Entry): Command {
     from,
     date,
   };
+  if (name && cut > 0) {
+    return {...command, name: name.slice(0, cut), amount: VAGUE};
+  }
+  if (
+    action === 'add' &&
+    manner.handles &&
+    !manner.buys &&
+    entry.name?.inStock
+  ) {
+    // `200g씩 소분해서` gives the size of each part, not how much there is.
+    const isParted = entry.amounts.some(({role}) => role === 'each');
+    return {...command, mayBeMove: true, amount: isParted ? VAGUE : amount};
+  }
+  return manner.picksOut && command.amount?.kind === 'all'
+    ? {...command, someLots: true}
+    : command;
 }
 
 /** In `냉장고 우유 냉동실로 옮겼어`, the first of two places is where it was. */
@@ -161,9 +189,8 @@ export function readCommands(source: Source, statement: Statement): Commands {
     action: deed === 'freeze' ? 'add' : deed,
     buysOnly: clauses.every(({verb}) => isVerb(verb, 'buy', 'arrive')),
   };
-  const {tokens, unread} = dropBackground(
-    readNames(source, tokensOf(clauses), scene),
-  );
+  const said = readNames(source, tokensOf(clauses), scene);
+  const {tokens, unread} = dropBackground(said);
   const listing = new Listing(
     deed === 'move' || deed === 'edit' ? markSource(tokens) : tokens,
   );
@@ -180,9 +207,10 @@ export function readCommands(source: Source, statement: Statement): Commands {
       ...(isOddPart ? entry.amounts : []),
     );
   });
-  const manner = mannerOf(source, statement);
+  const manner = mannerOf(source, statement, said);
   return {
     commands: entries.map(entry => commandOf(source, manner, entry)),
     unread,
+    buys: manner.buys,
   };
 }

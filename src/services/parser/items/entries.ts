@@ -102,6 +102,14 @@ export class Listing {
     previous: Token | undefined,
     leadsName: boolean,
   ): boolean {
+    // 나머지는 starts another part of the list.
+    if (
+      token.amount.kind === 'all' &&
+      token.particle === 'topic' &&
+      (previous?.kind === 'place' || this.link !== null)
+    ) {
+      return true;
+    }
     const isSecondCount =
       isExact(token) && token.role !== 'size' && current.amounts.some(isExact);
     const isApart = this.link !== null;

@@ -3,21 +3,41 @@ import {normalizeName} from '../../../utils/names';
 import type {ParseContext} from '../reading';
 import {isGoods} from '../words/goods';
 import {isNotGoods} from '../words/nouns';
+import type {Commands} from './commands';
 import {VAGUE} from './quantities';
 
-/** `사과 2개 먹고 1개 버렸어`: a later verb with no name means the same thing. */
-export function carryNames(commands: Command[]): Command[] {
+/** `사과 2개 먹고 1개 버렸어`, `반은 먹고 반은 얼렸어`: the sequel is about what is left. */
+function sequelOf(previous: Command, command: Command, buys: boolean): Command {
+  const {action, amount, place} = command;
+  const {name} = previous;
+  const followsTake =
+    previous.action === 'use' || previous.action === 'discard';
+  const isOtherHalf =
+    amount?.kind === 'half' && previous.amount?.kind === 'half';
+  const rest: Command['amount'] = isOtherHalf ? {kind: 'all'} : amount;
+  if (followsTake && action === 'add' && place && !buys) {
+    return {...command, name, action: 'move', amount: rest};
+  }
+  // After `반 먹고`, 버렸어 does not say how much.
+  return {
+    ...command,
+    name,
+    amount: rest ?? (action === 'discard' ? VAGUE : null),
+  };
+}
+
+/** The commands of all statements. A later verb with no name means the same thing. */
+export function carryNames(statements: Commands[]): Command[] {
   let previous: Command | undefined;
-  return commands.map(command => {
-    const {name, action, amount} = command;
-    // After `반 먹고`, 버렸어 does not say how much.
-    const carried = amount === null && action === 'discard' ? VAGUE : amount;
-    previous =
-      previous && name === null && previous.action !== action
-        ? {...command, name: previous.name, amount: carried}
-        : command;
-    return previous;
-  });
+  return statements.flatMap(({commands, buys}) =>
+    commands.map(command => {
+      previous =
+        previous && command.name === null && previous.action !== command.action
+          ? sequelOf(previous, command, buys)
+          : command;
+      return previous;
+    }),
+  );
 }
 
 /**

@@ -44,7 +44,10 @@ export function shareOut(
     const isForEach =
       saysEach ||
       amounts.some(({role}) => role === 'each') ||
-      (all && amounts.length === 1 && !isAdding(scene));
+      (all &&
+        all.particle !== 'topic' &&
+        amounts.length === 1 &&
+        !isAdding(scene));
     for (
       let at = index - 1, entry = entries[at];
       isForEach && entry?.amounts.length === 0;
@@ -77,20 +80,40 @@ export function mergeRestatements(entries: Entry[]): Entry[] {
   });
 }
 
+const countOf = ({amounts: [first]}: Entry): number =>
+  first?.amount.kind === 'exact' ? first.amount.quantity : 0;
+
+/** Gives 나머지 what the other parts leave of the total. */
+function countRest(total: Entry, parts: Entry[]): void {
+  const rest = parts.find(({amounts}) => amounts[0]?.amount.kind === 'all');
+  const [said] = total.amounts;
+  const quantity = parts.reduce(
+    (left, part) => left - countOf(part),
+    countOf(total),
+  );
+  if (rest && said?.amount.kind === 'exact' && quantity > 0) {
+    rest.amounts = [{...said, amount: {...said.amount, quantity}}];
+  }
+}
+
 /** `사과 5개 사서 2개는 냉장고에 3개는 찬장에`: the parts take the name, and replace a total they add up to. */
 export function splitTotal(entries: Entry[]): Entry[] {
   const total = entries[0];
   const parts = entries.slice(1);
-  if (!total || parts.length === 0 || parts.some(({name}) => name)) {
+  if (
+    !total ||
+    total.amounts.length === 0 ||
+    parts.length === 0 ||
+    parts.some(({name}) => name)
+  ) {
     return entries;
   }
-  const countOf = ({amounts: [first]}: Entry): number =>
-    first?.amount.kind === 'exact' ? first.amount.quantity : NaN;
-  const isSharedOut =
-    !total.place || (parts.length === 1 && total.place === parts[0]?.place);
   parts.forEach(part => (part.name = total.name));
-  return isSharedOut &&
-    parts.reduce((sum, part) => sum + countOf(part), 0) === countOf(total)
+  if (total.place && total.place !== parts[0]?.place) {
+    return entries;
+  }
+  countRest(total, parts);
+  return parts.reduce((sum, part) => sum + countOf(part), 0) === countOf(total)
     ? parts
     : entries;
 }

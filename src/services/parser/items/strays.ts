@@ -37,6 +37,15 @@ export function dropStrays(entries: Entry[], unread: Token[]): Entry[] {
   return entries.filter((entry, index) => {
     const previous = entries[index - 1];
     const {name, dates, place} = entry;
+    // `사과랑 같이 냉장고` only says beside what.
+    if (
+      name?.particle === 'join' &&
+      entries.length === 1 &&
+      entry.amounts.length === 0
+    ) {
+      entry.name = null;
+      return true;
+    }
     if (!name || entries.length === 1 || !isStray(entry, previous)) {
       return true;
     }

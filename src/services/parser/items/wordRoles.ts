@@ -14,11 +14,13 @@ import {
   isCue,
   isKind,
   isKnownThing,
+  isWord,
   stemOf,
 } from '../tokenTests';
 import {PERSON_ENDINGS} from '../words/cues';
 import {isGoods} from '../words/goods';
 import {LOOKALIKE_ENDINGS, NOT_GOODS, OCCASIONS} from '../words/nouns';
+import {PLACE_ENDINGS} from '../words/places';
 import {isAdding, type Scene} from './scene';
 
 interface Setting {
@@ -121,9 +123,12 @@ function settleAt(
     isPackedFirst ||
     tokens[index - 1]?.kind === 'place' ||
     tokens[index + 1]?.kind === 'aside';
-  return stores && !isContainer && !word.inStock && !isOccasion(stem)
+  return stores &&
+    !isContainer &&
+    !isKnownThing(source, word) &&
+    !isOccasion(stem)
     ? asNewPlace(source, word)
-    : setAside(word, 'manner');
+    : setAside(word, isGoods(stem) ? 'dish' : 'manner');
 }
 
 function settleWord(setting: Setting, word: WordToken): Token[] {
@@ -189,9 +194,25 @@ export function settleWords(
   tokens: Token[],
   scene: Scene,
 ): Token[] {
-  return tokens.flatMap((token, index) =>
-    token.kind === 'word' && token.particle
+  return tokens.flatMap((token, index) => {
+    if (token.kind !== 'word') {
+      return token;
+    }
+    // Asked where, 다락방 is a place even with no particle.
+    const isAnswer =
+      source.asking === 'place' &&
+      tokens.filter(isWord).length === 1 &&
+      !tokens.some(it => isKind(it, 'place', 'amount'));
+    if (
+      isAnswer &&
+      PLACE_ENDINGS.of(stemOf(source, token)) &&
+      !isKnownThing(source, token) &&
+      scene.action === 'mention'
+    ) {
+      return asNewPlace(source, token);
+    }
+    return token.particle
       ? settleWord({source, scene, tokens, index}, token)
-      : token,
-  );
+      : token;
+  });
 }

@@ -67,7 +67,7 @@ function onlyLeavesSome(
   );
 }
 
-/** 씻어서, 구워 먹었어, and `끓였어` before the verb that stores it. */
+/** 씻어서, 구워 먹었어, 넣어 먹었어, and `끓였어` before the verb that stores it. */
 function tellsHow(
   verb: VerbToken,
   {next}: Spot,
@@ -75,6 +75,9 @@ function tellsHow(
 ): boolean {
   if (!writeFollows) {
     return verb.mood === 'link' && isVerb(verb, 'prepare', 'make');
+  }
+  if (verb.sense === 'put') {
+    return hasMood(verb, 'bare', 'link') && !verb.past && isVerb(next, 'use');
   }
   const joinsOn =
     hasMood(verb, 'link', 'done') ||
@@ -113,7 +116,10 @@ function settleVerb(verb: VerbToken, spot: Spot, writeFollows: boolean): Token {
     return asWord(verb);
   }
   if (onlyLeavesSome(verb, spot) || tellsHow(verb, spot, writeFollows)) {
-    return asAside(verb, 'manner');
+    return asAside(
+      verb,
+      isVerb(verb, 'prepare', 'freeze') ? 'handling' : 'manner',
+    );
   }
   return tellsWhy(verb, writeFollows) ? asAside(verb, 'reason') : verb;
 }
@@ -132,7 +138,7 @@ function settleSoftWord(
   }
   const standsForThing =
     previous?.kind === 'aside' &&
-    previous.about === 'origin' &&
+    (previous.about === 'origin' || previous.about === 'handling') &&
     isPronoun(source, token);
   return standsForThing ? asFiller(token) : asWord(token, 'optional');
 }

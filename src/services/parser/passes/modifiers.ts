@@ -97,13 +97,14 @@ export function settleModifier(
   buys: boolean,
 ): Token {
   const {source, previous, next} = spot;
+  const about = verb.sense === 'remain' ? 'handling' : 'origin';
   if (
     isPronoun(source, next) &&
     (lengthOf(verb) > 1 ||
       isVerb(verb, 'buy', 'arrive') ||
       followsAside(verb, previous))
   ) {
-    return asAside(verb, 'origin');
+    return asAside(verb, about);
   }
   if (
     previous?.kind === 'word' &&
@@ -113,7 +114,7 @@ export function settleModifier(
     return asWord(verb);
   }
   if (isAside(verb, spot, buys)) {
-    return asAside(verb, 'origin');
+    return asAside(verb, about);
   }
   if (verb.mood === 'intended') {
     return asWord(verb);

@@ -77,7 +77,7 @@ function reject(
   if (last?.kind === 'word') {
     opening.rejectedName = source.typed.slice(words[0]?.start, last.stemEnd);
   }
-  opening.correcting ||= !opening.tokens.some(isWord);
+  opening.correcting ||= rejected.length > 0 || !opening.tokens.some(isWord);
   opening.denies ||= !replacement || (rejected.length === 0 && hasBegun);
 }
 

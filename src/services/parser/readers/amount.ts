@@ -26,6 +26,8 @@ const ROUNDING_ERROR = 1e-6;
 const SMALLEST_SPELT_PRICE = 100;
 /** A minus sign, or the × of `콜라 500ml x3`. */
 const SIGN = /(-(?! )|마이너스)|[-x×*]/y;
+/** 1+1 may or may not be how many were bought. */
+const OFFER = /[1-4]\+[1-4](?![\d+])/y;
 const MINUTES = / ?\d+ ?분/y;
 const LATIN_WORD = /^[a-z][a-wyz]$/;
 /** Before a digit: a longer number, or a model name such as B12 or No.1. */
@@ -207,6 +209,21 @@ export const amountReader: Reader = {
       INSIDE_CODE.test(text.slice(Math.max(0, start - 2), start))
     ) {
       return;
+    }
+    const offer = startsWithDigit ? matchAt(OFFER, text, start) : undefined;
+    if (offer) {
+      return cursor.offer(
+        amountToken(
+          start,
+          offer.end,
+          {kind: 'vague', unit: null},
+          true,
+          'size',
+        ),
+        2,
+        1,
+        1,
+      );
     }
     const sign = startsWithDigit ? undefined : readSign(text, start);
     const from = pastSpace(text, sign?.end ?? start);

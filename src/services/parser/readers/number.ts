@@ -14,7 +14,7 @@ export interface Numeral extends Match<number> {
   form: 'digits' | 'free' | 'bound' | 'sino' | 'vague';
 }
 
-export const DIGITS = '0123456789';
+const DIGITS = '0123456789';
 
 export const NUMERAL_INITIALS = [
   DIGITS,

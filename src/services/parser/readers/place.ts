@@ -92,7 +92,10 @@ function readParts({source, start}: Cursor, whole: PlaceMatch): PlaceMatch[] {
   let part = PLACE_PARTS.at(text, whole.end);
   for (let parts = 0; part && parts < MOST_PARTS; parts++) {
     const {end} = part;
-    if (text.charAt(end - 1) === '칸' || matchAt(DIRECTION, text, end)) {
+    if (
+      '칸쪽'.includes(text.charAt(end - 1)) ||
+      matchAt(DIRECTION, text, end)
+    ) {
       found.push({
         end,
         value: whole.value.id

@@ -2,7 +2,7 @@ import {grouped, setOf, suffixesOf} from '../wordList';
 
 const CUE_WORDS = {
   /** Interjections and adverbs: read, and dropped from the edges of a name. */
-  filler: `도대체 대체 무려 에 에또 어어 어디보자 가만있자 가만 글쎄 글쎄요 잠깐 잠깐만 잠깐만요 잠시만 잠시만요 한번 그러는데 그런데요 저기말이야 뭐지
+  filler: `그중 그중에 그중에서 도대체 대체 무려 에 에또 어어 어디보자 가만있자 가만 글쎄 글쎄요 잠깐 잠깐만 잠깐만요 잠시만 잠시만요 한번 그러는데 그런데요 저기말이야 뭐지
     수고많으십니다 수고하십니다 실례합니다 죄송한데 죄송하지만 미안한데 미안하지만 부탁드리겠습니다 부탁할게 부탁할게요 그거는 이거는
     아 아아 앗 아차 아참 아맞다 맞다 음 음음 흠 으 으음 엥 헐 헉 와 우와 와우 휴 에휴 어휴 아휴 하 하하 후 에고 에구
     아이고 아이구 아이쿠 어머 어머나 이런 저런 으악 아놔 아오 앗싸 아싸 야 자 얘 얘야 저기 저기요 여보세요 있잖아
@@ -96,3 +96,6 @@ export const NAME_ADVERBS = setOf('바로 더 잘 참 딱 꼭 막 함께 그냥'
 /** A sound drawn out or repeated, which no list could hold: 저어, 자자, 으아아, 오예. */
 export const INTERJECTION =
   /^[아어오우으에음흠자저그야예와헐앗하휴호후잉엉옹악윽]{2,}$/;
+
+/** Words that pick the bad lots out from the good. */
+export const SPOILT = /지난 |상한|오래된|시든|썩은|곰팡이 ?핀/;

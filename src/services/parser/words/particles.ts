@@ -63,6 +63,7 @@ export const OPEN_PARTICLES = new SuffixList(
     topic: '은 는 은요 는요',
     subject: '이 가 께서',
     also: PARTICLE_WORDS.also,
+    only: '만',
     join: '랑 이랑 하고 하구 와 과',
     at: '에 에다 에다가 에는 에도 에요',
     to: '로 으로 로요 으로요',

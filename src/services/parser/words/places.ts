@@ -46,3 +46,8 @@ export const POINTERS = listOf(`
   에있는 에있던 있는 있던 에든 에들어있는 에들어있던 에넣어둔 에넣어놓은 에넣은 에넣었던 에넣어뒀던 에둔 에뒀던 에놔둔
   에보관중인 에보관한 에보관하던 에남은 에남아있는 에남아있던 의 거 꺼 것 에거 에꺼 껄로 걸로
 `);
+
+/** How the names of places end. */
+export const PLACE_ENDINGS = suffixesOf(
+  '실 방 장 고 칸 함 통 대 서랍 선반 상자 박스 바구니 가방 룸 셀러',
+);
