@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
 import {mailtoUrl} from '../../utils/mailto';
-import {pause} from '../../utils/pause';
 import type {Device} from './device';
+import {pause} from './pause';
 
 const PAINT_MS = 100;
 

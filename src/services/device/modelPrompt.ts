@@ -19,7 +19,7 @@ Record: {"intent":"add","name":"사과","quantity":2,"unit":"개","place":"냉�
 Message: 우유 어디 뒀더라
 Record: {"intent":"queryLocation","name":"우유","quantity":0,"unit":"","place":"","dateText":"","date":"","dateKind":"none"}`;
 
-/** The spec's record. The model must fill every field. */
+/** The record asked for. The model must fill every field. */
 export const MODEL_RECORD: StructureSchema = {
   intent: {
     enum: ['add', 'use', 'discard', 'queryLocation', 'queryPlace', 'unknown'],

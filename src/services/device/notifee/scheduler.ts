@@ -3,13 +3,13 @@ import notifee, {
   type TimestampTrigger,
   TriggerType,
 } from '@notifee/react-native';
-import {pause} from '../../../utils/pause';
 import type {ReminderScheduler} from '../device';
+import {pause} from '../pause';
 import {ANDROID_BASICS, REMINDER_CHANNEL} from './android';
 import {isAllowed} from './notifications';
 
 const CANCEL_POLL_MS = 20;
-const CANCEL_POLLS = 250;
+const CANCEL_LIMIT_MS = 5000;
 
 async function hasPending(): Promise<boolean> {
   return (await notifee.getTriggerNotificationIds()).length > 0;
@@ -24,8 +24,9 @@ async function cancelAll(): Promise<void> {
     return;
   }
   await notifee.cancelTriggerNotifications();
-  for (let polls = 0; await hasPending(); polls++) {
-    if (polls === CANCEL_POLLS) {
+  const deadline = performance.now() + CANCEL_LIMIT_MS;
+  while (await hasPending()) {
+    if (performance.now() >= deadline) {
       throw new Error('The old reminders were not cancelled');
     }
     await pause(CANCEL_POLL_MS);
