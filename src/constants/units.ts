@@ -16,6 +16,13 @@ export const MEASURES: ReadonlyMap<string, Measure> = new Map([
   ['L', {base: 'ml', size: 1000}],
 ]);
 
+/** The measure that `typed` names in any case, as `MEASURES` spells it. */
+export function measureNamed(typed: string): string | undefined {
+  return [...MEASURES.keys()].find(
+    measure => measure.toLowerCase() === typed.toLowerCase(),
+  );
+}
+
 /** Counters of single pieces, which stand for each other. */
 export const PIECE_UNITS: readonly string[] =
   '개 병 팩 캔 모 봉 봉지 통 알 마리 장 롤'.split(' ');

@@ -1,4 +1,4 @@
-import {MEASURES} from '../constants/units';
+import {measureNamed} from '../constants/units';
 import type {Hundredths} from '../types/stock';
 import {toHundredths} from './quantity';
 
@@ -6,18 +6,12 @@ const ONE = toHundredths(1);
 const MOST_TAPS = 20;
 const MEASURE_STEPS = [0.1, 0.5, 1, 5, 10, 50, 100, 500].map(toHundredths);
 
-function isMeasure(unit: string): boolean {
-  return [...MEASURES.keys()].some(
-    measure => measure.toLowerCase() === unit.toLowerCase(),
-  );
-}
-
 /**
  * Things that are counted go one at a time. A weight or volume goes by the
  * smallest round step that crosses what remains in twenty taps.
  */
 export function stepFor(remaining: Hundredths, unit: string): Hundredths {
-  if (isMeasure(unit)) {
+  if (measureNamed(unit)) {
     return MEASURE_STEPS.find(step => remaining <= step * MOST_TAPS) ?? ONE;
   }
   return remaining > ONE ? ONE : toHundredths(0.25);
@@ -25,7 +19,7 @@ export function stepFor(remaining: Hundredths, unit: string): Hundredths {
 
 /** One step, but a whole piece where the step is a part of the last one. */
 export function firstAmount(remaining: Hundredths, unit: string): Hundredths {
-  const usual = isMeasure(unit) ? stepFor(remaining, unit) : ONE;
+  const usual = measureNamed(unit) ? stepFor(remaining, unit) : ONE;
   return remaining < ONE ? remaining : Math.min(usual, remaining);
 }
 

@@ -6,8 +6,12 @@ export function restockFields(
   {name, unit, placeId}: Item,
   usage: readonly UsageEvent[],
 ): ItemFields {
-  const added = usage.find(
-    event => event.kind === 'add' && event.unit === unit && !event.undoneAt,
-  );
-  return newLot({name, placeId, unit, quantity: added?.quantity});
+  // The unit can change on the way: 1 kg is used up as 700 g.
+  const added = usage.find(event => event.kind === 'add' && !event.undoneAt);
+  return newLot({
+    name,
+    placeId,
+    unit: added?.unit ?? unit,
+    quantity: added?.quantity,
+  });
 }

@@ -6,6 +6,7 @@ import {
   MAX_UNIT_LENGTH,
 } from '../../constants/limits';
 import {TEXT} from '../../constants/text';
+import {measureNamed} from '../../constants/units';
 import type {FieldProblem, ItemFields, Place} from '../../types/stock';
 import {isDay} from '../../utils/days';
 import {placeLabel} from '../../utils/labels';
@@ -20,11 +21,12 @@ function hasLength(text: string, max: number): boolean {
 /** The fields as they are stored: trimmed, with date and kind in step. */
 export function tidyFields(fields: ItemFields): ItemFields {
   const {date, dateKind} = fields;
+  const unit = tidyName(fields.unit);
   const datedKind = dateKind === 'none' ? 'checkBy' : dateKind;
   return {
     name: tidyName(fields.name),
     quantity: fields.quantity,
-    unit: tidyName(fields.unit),
+    unit: measureNamed(unit) ?? unit,
     placeId: fields.placeId,
     date,
     dateKind: date === null ? 'none' : datedKind,
