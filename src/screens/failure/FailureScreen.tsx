@@ -9,6 +9,7 @@ import {SPACE} from '../../constants/layout';
 import {useText} from '../../context/LanguageContext';
 import {paletteStyles} from '../../context/LookContext';
 import {OpenFailure} from '../../utils/openFailure';
+import {Refusal} from '../../utils/refusal';
 
 interface Props {
   error: unknown;
@@ -21,6 +22,8 @@ export function FailureScreen({error, fault, onRetry}: Props): ReactElement {
   const styles = useStyles();
   const {common} = useText();
   const isExpected = error instanceof OpenFailure;
+  const hasDetail =
+    error instanceof Error && !isExpected && !(error instanceof Refusal);
   const {title, message} = common.failures[isExpected ? error.reason : fault];
   return (
     <SafeAreaView style={styles.screen}>
@@ -35,7 +38,7 @@ export function FailureScreen({error, fault, onRetry}: Props): ReactElement {
             {title}
           </AppText>
           <AppText>{message}</AppText>
-          {!isExpected && error instanceof Error && (
+          {hasDetail && (
             <AppText size="caption" ink="secondary" selectable>
               {error.message}
             </AppText>
