@@ -151,6 +151,8 @@ function spilledText(page: Page): Promise<string[]> {
 
 const LOOKS = [
   {language: 'en', scheme: 'light'},
+  {language: 'en', scheme: 'dark'},
+  {language: 'ko', scheme: 'light'},
   {language: 'ko', scheme: 'dark'},
 ] as const;
 

@@ -1,5 +1,5 @@
 /**
- * The spec's rules at their plainest, to hold the app against. It shares no
+ * The stock rules at their plainest, to hold the app against. It shares no
  * code with the app, not even the limits or the date arithmetic.
  */
 
