@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {placeLabel} from '../utils/labels';
+import {openPlaces} from '../utils/places';
 import {useText} from './LanguageContext';
 import {useStore} from './ServicesContext';
 
@@ -14,9 +15,10 @@ export function usePlaceChoices(): PlaceChoice[] {
   const places = useStore(state => state.places);
   return useMemo(
     () =>
-      places
-        .filter(place => !place.deleted)
-        .map(place => ({id: place.id, label: placeLabel(place, text)})),
+      openPlaces(places).map(place => ({
+        id: place.id,
+        label: placeLabel(place, text),
+      })),
     [places, text],
   );
 }

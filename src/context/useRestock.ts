@@ -1,5 +1,6 @@
 import {restockFields} from '../services/stock/restock';
 import type {Item} from '../types/stock';
+import {isOpenPlace} from '../utils/places';
 import {useServices, useStore} from './ServicesContext';
 
 interface Restock {
@@ -19,10 +20,7 @@ export function useRestock(item: Item): Restock {
           other.createdAt >= item.updatedAt,
       ),
     ),
-    placeDeleted: useStore(
-      ({places}) =>
-        !places.some(({id, deleted}) => id === item.placeId && !deleted),
-    ),
+    placeDeleted: useStore(({places}) => !isOpenPlace(places, item.placeId)),
     restock: async () =>
       stock.add(restockFields(item, await stock.usageOf(item.id))),
   };

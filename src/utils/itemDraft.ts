@@ -2,7 +2,7 @@ import {DEFAULT_UNIT} from '../constants/units';
 import type {ItemDraft} from '../types/inventory';
 import type {ItemFields} from '../types/stock';
 import type {Day} from '../types/time';
-import {fromHundredths, toHundredths} from './quantity';
+import {fromHundredths, ONE} from './quantity';
 import {readDay} from './typedDay';
 import {readQuantity} from './typedQuantity';
 
@@ -29,7 +29,7 @@ export function fieldsOf(draft: ItemDraft, today: Day): ItemFields {
 export function newLot({
   name,
   placeId,
-  quantity = toHundredths(1),
+  quantity = ONE,
   unit = DEFAULT_UNIT,
 }: Pick<ItemFields, 'name' | 'placeId'> &
   Partial<Pick<ItemFields, 'quantity' | 'unit'>>): ItemFields {

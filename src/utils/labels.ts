@@ -1,6 +1,6 @@
 import {BUILT_IN_PLACE_IDS} from '../constants/places';
 import type {InterfaceText} from '../constants/text';
-import type {Place} from '../types/stock';
+import type {DateKind, Place} from '../types/stock';
 import type {Day} from '../types/time';
 import {dayMoment} from './days';
 import {Refusal} from './refusal';
@@ -22,6 +22,15 @@ export function dayLabel(day: Day, today: Day, text: InterfaceText): string {
   const thisYear = day.slice(0, 4) === today.slice(0, 4);
   const format = thisYear ? dayFormat : dayWithYearFormat;
   return value.format(format.replace('ddd', `[${weekdays[value.day()]}]`));
+}
+
+export function dateLabel(
+  kind: DateKind,
+  day: Day,
+  today: Day,
+  text: InterfaceText,
+): string {
+  return `${text.stock.dateKinds[kind]} ${dayLabel(day, today, text)}`;
 }
 
 /** What to tell the user when a write was refused or failed. */

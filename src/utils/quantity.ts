@@ -4,6 +4,8 @@ export function toHundredths(value: number): Hundredths {
   return Math.round(value * 100);
 }
 
+export const ONE: Hundredths = toHundredths(1);
+
 export function fromHundredths(quantity: Hundredths): number {
   return quantity / 100;
 }

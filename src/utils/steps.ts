@@ -1,8 +1,7 @@
 import {measureNamed} from '../constants/units';
 import type {Hundredths} from '../types/stock';
-import {toHundredths} from './quantity';
+import {ONE, toHundredths} from './quantity';
 
-const ONE = toHundredths(1);
 const MOST_TAPS = 20;
 const MEASURE_STEPS = [0.1, 0.5, 1, 5, 10, 50, 100, 500].map(toHundredths);
 

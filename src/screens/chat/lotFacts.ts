@@ -1,7 +1,7 @@
 import type {InterfaceText} from '../../constants/text';
 import type {ChatMessage, DraftLine, LotView} from '../../types/chat';
 import type {Day} from '../../types/time';
-import {dayLabel, placeLabel} from '../../utils/labels';
+import {dateLabel, placeLabel} from '../../utils/labels';
 import {quantityLabel} from '../../utils/quantity';
 
 export interface Fact {
@@ -49,8 +49,7 @@ export function lotFacts(
     place: optional('', ({place}) => place && placeLabel(place, text)),
     date: optional(
       stock.dateKinds.none,
-      ({date, dateKind}) =>
-        date && `${stock.dateKinds[dateKind]} ${dayLabel(date, today, text)}`,
+      ({date, dateKind}) => date && dateLabel(dateKind, date, today, text),
     ),
     memo: optional(item.detail.noMemo, ({memo}) => memo),
   };

@@ -6,6 +6,7 @@ import type {Clock} from '../../types/time';
 import {dayOf} from '../../utils/days';
 import {newId} from '../../utils/ids';
 import {characterCount} from '../../utils/names';
+import {openPlaces} from '../../utils/places';
 import {Refusal} from '../../utils/refusal';
 import {type OnDeviceParser, readMessage} from '../parser/model';
 import type {ParseContext, Reading} from '../parser/reading';
@@ -78,7 +79,7 @@ function contextOf(
 ): ParseContext {
   return {
     today,
-    places: places.filter(({deleted}) => !deleted),
+    places: openPlaces(places),
     stockNames: new Set(items.map(item => item.normalizedName)),
     asking: dialogue.question && TOPICS[dialogue.question.doubt],
   };

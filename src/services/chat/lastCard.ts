@@ -1,5 +1,6 @@
 import type {LastCard} from '../../types/dialogue';
 import type {Item, Revision} from '../../types/stock';
+import {isOpenPlace} from '../../utils/places';
 import type {StockPlan} from '../stock/stockPlan';
 import type {Turn} from './turn';
 
@@ -25,7 +26,7 @@ export function isIntact(
 ): boolean {
   const revisions = changes.flatMap(({items}) => items);
   const isOpen = (placeId: string): boolean =>
-    state.places.some(it => it.id === placeId && !it.deleted);
+    isOpenPlace(state.places, placeId);
   return (
     day === today &&
     revisions.every(({before}) => !before || isOpen(before.placeId)) &&

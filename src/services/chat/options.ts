@@ -4,6 +4,7 @@ import type {DraftCommand, Option} from '../../types/dialogue';
 import type {Item} from '../../types/stock';
 import {dayLabel, placeLabel} from '../../utils/labels';
 import {normalizeName} from '../../utils/names';
+import {openPlaces} from '../../utils/places';
 import {quantityLabel, toHundredths} from '../../utils/quantity';
 import type {Doubtful} from './actions/outcome';
 import {placeOf, placeWord} from './lotView';
@@ -40,7 +41,7 @@ function destinations(turn: Turn, {name, action}: DraftCommand): Option[] {
     action === 'add'
       ? items.filter(item => item.normalizedName === wanted)
       : [];
-  const open = places.filter(({deleted}) => !deleted);
+  const open = openPlaces(places);
   return placeOptions(
     turn,
     [...usual.map(it => it.placeId), ...open.map(it => it.id)],

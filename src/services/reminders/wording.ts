@@ -2,7 +2,7 @@ import type {InterfaceText} from '../../constants/text';
 import type {LiveStatusContent, ReminderContent} from '../../types/device';
 import type {Item, Place} from '../../types/stock';
 import {dayMoment, dayOf, daysUntil} from '../../utils/days';
-import {dayLabel, placeLabel} from '../../utils/labels';
+import {dateLabel, placeLabel} from '../../utils/labels';
 import {quantityLabel} from '../../utils/quantity';
 import type {DatedItem} from '../stock/urgency';
 import type {PlannedReminder} from './reminderPlan';
@@ -34,7 +34,7 @@ export function reminderContent(
     title: text.alerts.reminderTitle(item.name, daysUntil(item.date, day)),
     body: joined(
       lotDetail(item, places, text),
-      `${text.stock.dateKinds[item.dateKind]} ${dayLabel(item.date, day, text)}`,
+      dateLabel(item.dateKind, item.date, day, text),
       item.dateEstimated && text.stock.estimate,
     ),
   };

@@ -11,6 +11,7 @@ import type {FieldProblem, ItemFields, Place} from '../../types/stock';
 import {isDay} from '../../utils/days';
 import {placeLabel} from '../../utils/labels';
 import {characterCount, normalizeName, tidyName} from '../../utils/names';
+import {isOpenPlace} from '../../utils/places';
 
 export type FieldProblems = Partial<Record<keyof ItemFields, FieldProblem>>;
 
@@ -57,7 +58,7 @@ export function fieldProblems(
   if (!hasLength(unit, MAX_UNIT_LENGTH)) {
     problems.unit = 'unitInvalid';
   }
-  if (!places.some(place => place.id === placeId && !place.deleted)) {
+  if (!isOpenPlace(places, placeId)) {
     problems.placeId = 'placeMissing';
   }
   if (date !== null && !isDay(date)) {

@@ -8,10 +8,11 @@ import {
 import type {Amount, ExactAmount} from '../../../types/command';
 import type {DraftCommand} from '../../../types/dialogue';
 import type {Hundredths, Item} from '../../../types/stock';
+import {ONE} from '../../../utils/quantity';
 import type {StockPlan} from '../../stock/stockPlan';
 import type {Lots} from './findLots';
 import {doubt, type Doubtful} from './outcome';
-import {isSayable, ONE, unitOf} from './slots';
+import {isSayable, unitOf} from './slots';
 
 /** A part of one lot, which may be counted in a smaller unit than it is stored in. */
 export interface Portion {

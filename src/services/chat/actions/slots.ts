@@ -3,6 +3,7 @@ import type {Amount, SaidDate} from '../../../types/command';
 import type {DraftCommand} from '../../../types/dialogue';
 import type {DateKind, Hundredths, ItemFields} from '../../../types/stock';
 import {characterCount} from '../../../utils/names';
+import {ONE} from '../../../utils/quantity';
 import type {StockPlan} from '../../stock/stockPlan';
 import {placeNamed, placeNameProblem} from '../../stock/validation';
 import {doubt, type Doubtful} from './outcome';
@@ -10,7 +11,6 @@ import {doubt, type Doubtful} from './outcome';
 /** In chat, anything over 9999 is more likely a slip than a quantity. */
 const MOST_SAID = 999_900;
 const HALF = 50;
-export const ONE: Hundredths = 100;
 
 export function nameDoubt(name: string | null): Doubtful | null {
   if (name === null) {
